@@ -1,0 +1,3 @@
+import { removeTemporaryDirectories } from '../../dev/node/temporaryDirectories';
+
+afterAll(removeTemporaryDirectories);
