@@ -1,0 +1,1 @@
+export { ExportGpxScreen as default } from '../features/data/ExportGpxScreen';

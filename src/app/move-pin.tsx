@@ -1,0 +1,1 @@
+export { MovePinScreen as default } from '../features/stop-detail/MovePinScreen';

@@ -1,0 +1,1 @@
+export { PlaceVisitsScreen as default } from '../../features/world/PlaceVisitsScreen';

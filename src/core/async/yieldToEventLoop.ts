@@ -1,0 +1,4 @@
+/** Lets rendering, input and location events run. Awaiting a settled promise does not. */
+export function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}

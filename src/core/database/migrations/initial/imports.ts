@@ -1,0 +1,13 @@
+export const IMPORT_STATEMENTS = [
+  `create table import_jobs (
+    id integer primary key autoincrement,
+    kind text not null check (kind in ('photos', 'history')),
+    from_date text,
+    to_date text,
+    state text not null
+      check (state in ('scanning', 'ready', 'importing', 'done', 'cancelled', 'failed')),
+    photos_found integer not null default 0,
+    stops_created integer not null default 0,
+    created_at integer not null
+  ) strict`,
+];

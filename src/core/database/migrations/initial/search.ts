@@ -1,0 +1,2 @@
+// SCAFFOLD
+export const SEARCH_STATEMENTS: string[] = [];

@@ -1,0 +1,19 @@
+import type { Generated } from 'kysely';
+
+export type ImportJobState = 'scanning' | 'ready' | 'importing' | 'done' | 'cancelled' | 'failed';
+
+export interface ImportJobTable {
+  /** An integer, because every imported point stores it. */
+  id: Generated<number>;
+  kind: 'photos' | 'history';
+  from_date: string | null;
+  to_date: string | null;
+  state: ImportJobState;
+  photos_found: Generated<number>;
+  stops_created: Generated<number>;
+  created_at: number;
+}
+
+export interface ImportTables {
+  import_jobs: ImportJobTable;
+}

@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { ReactNode } from 'react';
+
+export function RecordingSettingsSection(): ReactNode {
+  return null;
+}

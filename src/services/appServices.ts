@@ -1,0 +1,53 @@
+import type { ComponentType } from 'react';
+import type { Archiver } from '../core/backup/archiver';
+import type { JournalDatabase } from '../core/database/journalDatabase';
+import type { SqliteEngine } from '../core/database/sqliteEngine';
+import type { DocumentPicker } from '../core/files/documentPicker';
+import type { FileStore } from '../core/files/fileStore';
+import type { ShareSheet } from '../core/files/shareSheet';
+import type { LocaleSource } from '../core/format/locale';
+import type { PhotoLibrary } from '../core/import/photos/photoLibrary';
+import type { PhotoLabeler } from '../core/labels/photoLabeler';
+import type { DeviceAuthenticator } from '../core/lock/deviceAuthenticator';
+import type { AudioPlayer } from '../core/media/audioPlayer';
+import type { AudioRecorder } from '../core/media/audioRecorder';
+import type { ImageProcessor } from '../core/media/imageProcessor';
+import type { MediaPicker } from '../core/media/mediaPicker';
+import type { Notifier } from '../core/notifications/notifier';
+import type { PlaceNamer } from '../core/places/placeNamer';
+import type { PurchaseGate } from '../core/purchase/purchaseGate';
+import type { Clock } from '../core/time/clock';
+import type { LocationTracker } from '../core/tracking/locationTracker';
+import type { Permissions } from '../core/tracking/permissions';
+import type { Haptics } from './haptics';
+import type { MapViewProps } from './mapViewProps';
+import type { TimePickerProps } from './timePickerProps';
+import type { VideoPlayerProps } from './videoPlayerProps';
+
+/** Everything that the app needs from the device and the network. An entry point constructs it. */
+export interface AppServices {
+  database: JournalDatabase;
+  sqlite: SqliteEngine;
+  clock: Clock;
+  locale: LocaleSource;
+  haptics: Haptics;
+  locationTracker: LocationTracker;
+  permissions: Permissions;
+  placeNamer: PlaceNamer;
+  purchaseGate: PurchaseGate;
+  photoLibrary: PhotoLibrary;
+  photoLabeler: PhotoLabeler;
+  mediaPicker: MediaPicker;
+  documentPicker: DocumentPicker;
+  imageProcessor: ImageProcessor;
+  audioRecorder: AudioRecorder;
+  audioPlayer: AudioPlayer;
+  fileStore: FileStore;
+  archiver: Archiver;
+  shareSheet: ShareSheet;
+  notifier: Notifier;
+  deviceAuthenticator: DeviceAuthenticator;
+  MapView: ComponentType<MapViewProps>;
+  VideoPlayer: ComponentType<VideoPlayerProps>;
+  TimePicker: ComponentType<TimePickerProps>;
+}
