@@ -15,6 +15,10 @@ export interface PlaceTable {
   name_state: NameState;
   /** 1 when an import chose to look the place up only after the user opens it. */
   is_lookup_deferred: Generated<0 | 1>;
+  /** 1 when the place was recorded or opened. Its lookup precedes those of imported places. */
+  is_lookup_prioritized: Generated<0 | 1>;
+  /** 1 after a search of the bundled boundaries, so that a place at sea is searched only once. */
+  is_country_checked: Generated<0 | 1>;
   created_at: number;
   updated_at: number;
 }

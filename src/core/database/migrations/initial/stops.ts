@@ -9,10 +9,14 @@ export const STOP_STATEMENTS = [
     country_code text check (length(country_code) = 2),
     name_state text not null check (name_state in ('pending', 'named', 'failed', 'user')),
     is_lookup_deferred integer not null default 0 check (is_lookup_deferred in (0, 1)),
+    is_lookup_prioritized integer not null default 0 check (is_lookup_prioritized in (0, 1)),
+    is_country_checked integer not null default 0 check (is_country_checked in (0, 1)),
     created_at integer not null,
     updated_at integer not null
   ) strict`,
   'create index places_by_coordinate on places (lat, lon)',
+  'create index places_by_lookup_state on places (name_state, is_lookup_deferred)',
+  'create index places_without_country on places (is_country_checked) where country_code is null',
 
   `create table stops (
     id text primary key,
