@@ -1,6 +1,7 @@
 /** Packages that ship only ES modules or untranspiled source. */
 const TRANSFORMED_PACKAGES = [
   '@expo',
+  '@rapideditor/country-coder',
   '@react-native',
   '@shopify/flash-list',
   '@streamparser',
