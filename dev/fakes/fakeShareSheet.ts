@@ -1,9 +1,18 @@
-// SCAFFOLD
 import type { ShareSheet } from '../../src/core/files/shareSheet';
-import type { FakeDependencies } from './fakeDependencies';
 
-export type FakeShareSheet = ShareSheet;
+type SharedFile = Parameters<ShareSheet['shareFile']>[0];
 
-export function createFakeShareSheet(_dependencies: FakeDependencies): FakeShareSheet {
-  return {} as FakeShareSheet;
+export interface FakeShareSheet extends ShareSheet {
+  /** Every file that was offered, oldest first. */
+  sharedFiles: SharedFile[];
+}
+
+export function createFakeShareSheet(): FakeShareSheet {
+  const sharedFiles: SharedFile[] = [];
+  return {
+    sharedFiles,
+    async shareFile(file) {
+      sharedFiles.push(file);
+    },
+  };
 }

@@ -2,6 +2,7 @@ import { constants, existsSync } from 'node:fs';
 import fs from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
+import { CACHE_DIRECTORY } from '../../src/core/files/paths';
 import type { FakeFileStore } from '../fakes/fakeDependencies';
 
 async function getTreeSizeBytes(absolutePath: string): Promise<number> {
@@ -67,5 +68,6 @@ export function createNodeFileStore(rootDirectory: string): FakeFileStore {
     },
     delete: (path) => fs.rm(resolvePath(path), { recursive: true, force: true }),
     deleteTemporaryUri: (uri) => fs.rm(fileURLToPath(uri), { force: true }),
+    clearCaches: () => fs.rm(resolvePath(CACHE_DIRECTORY), { recursive: true, force: true }),
   };
 }

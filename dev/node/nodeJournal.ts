@@ -1,5 +1,5 @@
 import type { Db } from '../../src/core/database/database';
-import { createJournalDatabase } from '../../src/core/database/journalDatabase';
+import { createLiveDatabase } from '../../src/core/storage/liveDatabase';
 import type { FakeClock } from '../fakes/fakeClock';
 import type { FakeDependencies } from '../fakes/fakeDependencies';
 import { createNodeFileStore } from './nodeFileStore';
@@ -14,6 +14,6 @@ export interface NodeJournal extends FakeDependencies {
 export function openNodeJournal(rootDirectory: string, clock: FakeClock): NodeJournal {
   const sqlite = createNodeSqliteEngine(rootDirectory);
   const fileStore = createNodeFileStore(rootDirectory);
-  const database = createJournalDatabase(sqlite);
+  const database = createLiveDatabase({ sqlite, fileStore });
   return { database, db: database.db, sqlite, fileStore, clock, rootDirectory };
 }

@@ -36,4 +36,6 @@ export interface FileStore {
   delete(path: string): Promise<void>;
   /** Deletes a temporary file of a picker or recorder. A missing file is not an error. */
   deleteTemporaryUri(uri: string): Promise<void>;
+  /** Deletes `CACHE_DIRECTORY` and the temporary files of pickers, recorders and image caches. */
+  clearCaches(): Promise<void>;
 }

@@ -1,4 +1,5 @@
 import type { SqliteConnection } from '../sqliteEngine';
+import { BACKUP_STATEMENTS } from './initial/backup';
 import { ENTRY_STATEMENTS } from './initial/entries';
 import { IMPORT_STATEMENTS } from './initial/imports';
 import { SEARCH_STATEMENTS } from './initial/search';
@@ -17,6 +18,7 @@ const MIGRATIONS: readonly Migration[] = [
     ...TRACKING_STATEMENTS,
     ...ENTRY_STATEMENTS,
     ...SEARCH_STATEMENTS,
+    ...BACKUP_STATEMENTS,
   ],
 ];
 

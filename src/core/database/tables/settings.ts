@@ -14,7 +14,8 @@ export interface SettingsTable {
   name_lookup_count: number;
   last_backup_at: number | null;
   backup_reminder_dismissed_at: number | null;
-  backup_reminder_notified_at: number | null;
+  /** Time of the first stop or entry that no backup holds. Triggers set it. */
+  unsaved_content_since: number | null;
 }
 
 export interface SettingsTables {

@@ -13,7 +13,7 @@ export const SETTINGS_STATEMENTS = [
     name_lookup_count integer not null default 0,
     last_backup_at integer,
     backup_reminder_dismissed_at integer,
-    backup_reminder_notified_at integer
+    unsaved_content_since integer
   ) strict`,
   'insert into settings (id) values (1)',
 ];
