@@ -1,0 +1,148 @@
+import {
+  getDistanceMeters,
+  METERS_PER_DEGREE,
+  offsetCoordinate,
+  RADIANS_PER_DEGREE,
+  wrapLongitude,
+  type Coordinate,
+} from '../geo/coordinate';
+import { SECOND_MS } from '../time/durations';
+
+/** Points are merged into cells, so that the size of a cluster is independent of its duration. */
+const CELL_RADIUS_METERS = 10;
+/** The weight of a point before the time spent at it is known. */
+const INITIAL_WEIGHT_MS = SECOND_MS;
+
+/** Metres from the origin of a cluster. */
+export interface Offset {
+  eastMeters: number;
+  northMeters: number;
+}
+
+export interface Cell extends Offset {
+  /** The time spent in the cell. */
+  weightMs: number;
+  firstMs: number;
+  lastMs: number;
+}
+
+/** Consecutive points around one position. It is plain JSON, because checkpoints store it. */
+export interface Cluster {
+  origin: Coordinate;
+  /** Weighted by time, so that the approach does not pull it away from where the device stayed. */
+  centroid: Offset;
+  weightMs: number;
+  cells: Cell[];
+  /** The cell of the latest point. */
+  lastCellIndex: number;
+  firstMs: number;
+  /** The latest time at which the device was in the cluster. */
+  lastMs: number;
+  minDurationMs: number;
+  /** The first `visit_arrival`. */
+  visitArrivalMs: number | null;
+  /** The first `user_presence`. Such a cluster is a stop whatever its duration. */
+  userPresenceMs: number | null;
+  /** The event that announced the departure, until a point confirms or contradicts it. */
+  exit: { kind: 'visit_departure' | 'region_exit'; recordedAtMs: number } | null;
+}
+
+export function createCluster(
+  { latitude, longitude }: Coordinate,
+  atMs: number,
+  minDurationMs: number,
+): Cluster {
+  const offset = { eastMeters: 0, northMeters: 0 };
+  return {
+    origin: { latitude, longitude },
+    centroid: offset,
+    weightMs: INITIAL_WEIGHT_MS,
+    cells: [{ ...offset, weightMs: INITIAL_WEIGHT_MS, firstMs: atMs, lastMs: atMs }],
+    lastCellIndex: 0,
+    firstMs: atMs,
+    lastMs: atMs,
+    minDurationMs,
+    visitArrivalMs: null,
+    userPresenceMs: null,
+    exit: null,
+  };
+}
+
+export function getOffsetDistanceMeters(from: Offset, to: Offset): number {
+  return Math.hypot(to.eastMeters - from.eastMeters, to.northMeters - from.northMeters);
+}
+
+export function toCoordinate(cluster: Cluster, offset: Offset): Coordinate {
+  return offsetCoordinate(cluster.origin, offset);
+}
+
+function toOffset({ origin }: Cluster, { latitude, longitude }: Coordinate): Offset {
+  const metersPerLongitude = METERS_PER_DEGREE * Math.cos(origin.latitude * RADIANS_PER_DEGREE);
+  return {
+    eastMeters: wrapLongitude(longitude - origin.longitude) * metersPerLongitude,
+    northMeters: (latitude - origin.latitude) * METERS_PER_DEGREE,
+  };
+}
+
+export function getCentroidDistanceMeters(cluster: Cluster, coordinate: Coordinate): number {
+  return getDistanceMeters(toCoordinate(cluster, cluster.centroid), coordinate);
+}
+
+export function getLastCell(cluster: Cluster): Cell {
+  const cell = cluster.cells[cluster.lastCellIndex];
+  if (cell === undefined) throw new Error(`lastCellIndex ${cluster.lastCellIndex} has no cell.`);
+  return cell;
+}
+
+function moveTowards(from: Offset, to: Offset, fraction: number): Offset {
+  return {
+    eastMeters: from.eastMeters + (to.eastMeters - from.eastMeters) * fraction,
+    northMeters: from.northMeters + (to.northMeters - from.northMeters) * fraction,
+  };
+}
+
+/** Adds time spent at `offset` to the centroid and to the cell that contains it. */
+function addToCell(cluster: Cluster, visit: Cell): void {
+  cluster.weightMs += visit.weightMs;
+  cluster.centroid = moveTowards(cluster.centroid, visit, visit.weightMs / cluster.weightMs);
+  cluster.lastMs = Math.max(cluster.lastMs, visit.lastMs);
+
+  const index = cluster.cells.findIndex(
+    (cell) => getOffsetDistanceMeters(cell, visit) <= CELL_RADIUS_METERS,
+  );
+  const cell = cluster.cells[index];
+  if (cell === undefined) {
+    cluster.lastCellIndex = cluster.cells.push(visit) - 1;
+    return;
+  }
+  cell.weightMs += visit.weightMs;
+  cell.lastMs = Math.max(cell.lastMs, visit.lastMs);
+  cluster.lastCellIndex = index;
+}
+
+export function addPosition(cluster: Cluster, coordinate: Coordinate, atMs: number): void {
+  const offset = toOffset(cluster, coordinate);
+  addToCell(cluster, { ...offset, weightMs: INITIAL_WEIGHT_MS, firstMs: atMs, lastMs: atMs });
+}
+
+/** Records that the device stayed at its latest position until `untilMs`. */
+export function extendStay(cluster: Cluster, untilMs: number): void {
+  const durationMs = untilMs - cluster.lastMs;
+  if (durationMs <= 0) return;
+  const cell = getLastCell(cluster);
+  cell.weightMs += durationMs;
+  cell.lastMs = untilMs;
+  cluster.weightMs += durationMs;
+  cluster.centroid = moveTowards(cluster.centroid, cell, durationMs / cluster.weightMs);
+  cluster.lastMs = untilMs;
+}
+
+/** Appends the later cluster `source` to `target`. */
+export function mergeClusters(target: Cluster, source: Cluster): void {
+  const cellsByLastTime = [...source.cells].sort((first, second) => first.lastMs - second.lastMs);
+  for (const cell of cellsByLastTime) {
+    addToCell(target, { ...cell, ...toOffset(target, toCoordinate(source, cell)) });
+  }
+  target.userPresenceMs ??= source.userPresenceMs;
+  target.exit = source.exit;
+}
