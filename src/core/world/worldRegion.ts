@@ -1,0 +1,38 @@
+import { wrapLongitude, type Coordinate } from '../geo/coordinate';
+import { getEnclosingRegion, isInRegion, type MapRegion } from '../geo/mapRegion';
+import { listCountryShapes } from './countryShapes';
+
+/** A phone's map cannot zoom out much further, and would centre on an ocean between the places. */
+const MAX_LONGITUDE_SPAN = 70;
+const SEARCH_STEP_DEGREES = 10;
+const MIN_SPAN_METERS = 2000;
+
+function listDensestSpan(coordinates: readonly Coordinate[]): Coordinate[] {
+  let densest: Coordinate[] = [];
+  for (let centre = -180; centre < 180; centre += SEARCH_STEP_DEGREES) {
+    const candidates = coordinates.filter(
+      ({ longitude }) => Math.abs(wrapLongitude(longitude - centre)) <= MAX_LONGITUDE_SPAN / 2,
+    );
+    if (candidates.length > densest.length) densest = candidates;
+  }
+  return densest;
+}
+
+/** Returns the region of all `coordinates`, or of as many as a phone can show at once. */
+export function getPlacesRegion(coordinates: readonly Coordinate[]): MapRegion {
+  const region = getEnclosingRegion(coordinates, MIN_SPAN_METERS);
+  if (region.longitudeDelta <= MAX_LONGITUDE_SPAN) return region;
+  return getEnclosingRegion(listDensestSpan(coordinates), MIN_SPAN_METERS);
+}
+
+/** Returns the region of the country's mainland or islands where `coordinates` lie. */
+export function getCountryRegion(code: string, coordinates: readonly Coordinate[]): MapRegion {
+  const visitedOutlines = listCountryShapes([code])
+    .map(({ outline }) => outline)
+    .filter((outline) => {
+      const bounds = getEnclosingRegion(outline);
+      return coordinates.some((coordinate) => isInRegion(coordinate, bounds));
+    });
+  const region = getEnclosingRegion([...coordinates, ...visitedOutlines.flat()], MIN_SPAN_METERS);
+  return region.longitudeDelta <= MAX_LONGITUDE_SPAN ? region : getPlacesRegion(coordinates);
+}
