@@ -49,3 +49,47 @@ export async function findEntry(db: Db, entryId: string): Promise<Entry | null> 
 export function listEntriesByStop(db: Db, stopId: string): Promise<Entry[]> {
   return listEntries(db, (eb) => eb('entries.stop_id', '=', stopId));
 }
+
+/** Returns the entry, with the other photos of the same save if it is a photo from the composer. */
+export async function listEntriesSavedTogether(db: Db, entryId: string): Promise<Entry[]> {
+  const entry = await db
+    .selectFrom('entries')
+    .selectAll()
+    .where('id', '=', entryId)
+    .executeTakeFirst();
+  if (entry === undefined) return [];
+  const isComposedPhoto = entry.type === 'photo' && entry.import_key === null;
+  return listEntries(db, (eb) =>
+    isComposedPhoto
+      ? eb
+          .and({ type: 'photo', at: entry.at, created_at: entry.created_at })
+          .and('import_key', 'is', null)
+      : eb('entries.id', '=', entryId),
+  );
+}
+
+/** Returns the photos and videos of the entry's stop, or those without a stop on its day. */
+export async function listViewerEntries(db: Db, entryId: string): Promise<Entry[]> {
+  const entry = await findEntry(db, entryId);
+  if (entry === null) return [];
+  return listEntries(db, (eb) =>
+    eb.and([
+      eb('entries.type', 'in', ['photo', 'video']),
+      entry.stopId === null
+        ? // The unary plus keeps SQLite on the day index.
+          eb('entries.day', '=', entry.day).and(sql`+entries.stop_id`, 'is', null)
+        : eb('entries.stop_id', '=', entry.stopId),
+    ]),
+  );
+}
+
+/** Returns every tag, the most used first. */
+export async function listTagNames(db: Db): Promise<string[]> {
+  const rows = await db
+    .selectFrom('tags')
+    .select('name')
+    .orderBy(sql`(select count(*) from entry_tags where tag_id = tags.id)`, 'desc')
+    .orderBy('name')
+    .execute();
+  return rows.map((row) => row.name);
+}

@@ -1,2 +1,32 @@
-// SCAFFOLD
-export interface AudioRecorder {}
+export interface RecordingProgress {
+  durationSeconds: number;
+  /** Loudness from 0 to 1. */
+  level: number;
+}
+
+export interface AudioRecording {
+  /** A temporary file. Pass it to `FileStore.deleteTemporaryUri` after use. */
+  uri: string;
+  mimeType: string;
+  durationSeconds: number;
+  /** `interrupted`: by a call, by leaving the app, or by a recorder error. */
+  endReason: 'stopped' | 'limit' | 'interrupted';
+}
+
+export interface RecordingSession {
+  stop(): void;
+  /** Resolves however the recording ends, to null when no playable file was written. */
+  result: Promise<AudioRecording | null>;
+}
+
+export interface RecordingOptions {
+  maxDurationSeconds: number;
+  /** Called about ten times a second. */
+  onProgress: (progress: RecordingProgress) => void;
+}
+
+export interface AudioRecorder {
+  /** Resolves to true when the microphone may be used. */
+  requestPermission(): Promise<boolean>;
+  startRecording(options: RecordingOptions): Promise<RecordingSession>;
+}

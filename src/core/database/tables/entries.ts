@@ -37,10 +37,23 @@ export interface PendingFileDeletionTable {
   delete_after: number;
 }
 
+/** An entry that is being written. It is not part of a backup. */
+interface EntryDraftTable {
+  id: string;
+  /** The entry that the draft edits, or null for a new entry. */
+  entry_id: string | null;
+  /** A `Draft` as JSON. */
+  content: string;
+  updated_at: number;
+}
+
 export interface EntryTables {
   entries: EntryTable;
   tags: { id: string; name: string };
   entry_tags: { entry_id: string; tag_id: string };
   photo_labels: { entry_id: string; label: string; confidence: number };
   pending_file_deletions: PendingFileDeletionTable;
+  entry_drafts: EntryDraftTable;
+  /** Files that only a draft refers to. Deleting a row queues its file for deletion. */
+  draft_files: { draft_id: string; path: string };
 }

@@ -59,4 +59,23 @@ export const ENTRY_STATEMENTS = [
   `create trigger entries_keep_files after insert on entries begin
     delete from pending_file_deletions where path in (new.media_path, new.thumbnail_path);
   end`,
+
+  `create table entry_drafts (
+    id text primary key,
+    entry_id text references entries (id) on delete cascade,
+    content text not null,
+    updated_at integer not null
+  ) strict`,
+  'create index entry_drafts_by_entry on entry_drafts (entry_id)',
+  `create table draft_files (
+    draft_id text not null references entry_drafts (id) on delete cascade,
+    path text not null,
+    primary key (draft_id, path)
+  ) strict, without rowid`,
+  `create trigger draft_files_delete_file after delete on draft_files begin
+    insert or replace into pending_file_deletions (path, delete_after) values (old.path, 0);
+  end`,
+  `create trigger draft_files_keep_file after insert on draft_files begin
+    delete from pending_file_deletions where path = new.path;
+  end`,
 ];
