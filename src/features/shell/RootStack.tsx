@@ -1,0 +1,72 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useSettings } from '../../services/SettingsContext';
+import { useColors, useIsDarkTheme } from '../../ui/theme';
+
+const PUSHED_ROUTES = [
+  'import/index',
+  'import/photos',
+  'import/history',
+  'export-gpx',
+  'backup',
+  'restore',
+  'delete-all',
+  'privacy',
+  'licences',
+];
+const PAGE_SHEET_ROUTES = ['stop/[id]', 'place/[id]'];
+const FULL_SCREEN_ROUTES = ['composer', 'add-stop', 'move-pin'];
+
+/** An iOS page sheet starts below the status bar, so each screen measures its own insets. */
+function wrapInSafeArea({ children }: { children: ReactNode }): ReactElement {
+  return <SafeAreaProvider>{children}</SafeAreaProvider>;
+}
+
+export function RootStack(): ReactNode {
+  const isOnboarded = useSettings().onboarded === 1;
+  const { background } = useColors();
+  const baseTheme = useIsDarkTheme() ? DarkTheme : DefaultTheme;
+
+  return (
+    <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background } }}>
+      <Stack screenOptions={{ headerShown: false }} screenLayout={wrapInSafeArea}>
+        <Stack.Protected guard={isOnboarded}>
+          <Stack.Screen name="(tabs)" />
+          {PUSHED_ROUTES.map((name) => (
+            <Stack.Screen key={name} name={name} />
+          ))}
+          {PAGE_SHEET_ROUTES.map((name) => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              options={{ presentation: 'modal', animation: 'slide_from_bottom' }}
+            />
+          ))}
+          {FULL_SCREEN_ROUTES.map((name) => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              options={{ presentation: 'fullScreenModal', animation: 'slide_from_bottom' }}
+            />
+          ))}
+          <Stack.Screen
+            name="viewer"
+            options={{ presentation: 'fullScreenModal', animation: 'fade' }}
+          />
+          <Stack.Screen
+            name="purchase"
+            options={{
+              presentation: 'transparentModal',
+              animation: 'none',
+              contentStyle: { backgroundColor: 'transparent' },
+            }}
+          />
+        </Stack.Protected>
+        <Stack.Protected guard={!isOnboarded}>
+          <Stack.Screen name="onboarding" />
+        </Stack.Protected>
+      </Stack>
+    </ThemeProvider>
+  );
+}

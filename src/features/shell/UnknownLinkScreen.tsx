@@ -1,0 +1,20 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { Screen } from '../../ui/Screen';
+import { TrailIllustration } from '../../ui/TrailIllustration';
+
+export function UnknownLinkScreen(): ReactNode {
+  return (
+    <Screen>
+      <EmptyState
+        illustration={<TrailIllustration />}
+        title="This link leads nowhere."
+        message="It does not match a page in your journal."
+      >
+        <Button label="Go to Log" onPress={() => router.dismissTo('/')} />
+      </EmptyState>
+    </Screen>
+  );
+}

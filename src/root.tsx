@@ -1,0 +1,12 @@
+import { ExpoRoot } from 'expo-router';
+import type { ReactNode } from 'react';
+import type { AppServices } from './services/appServices';
+import { ServicesContext } from './services/ServicesContext';
+
+export function Root({ services }: { services: AppServices }): ReactNode {
+  return (
+    <ServicesContext value={services}>
+      <ExpoRoot context={require.context('./app')} />
+    </ServicesContext>
+  );
+}

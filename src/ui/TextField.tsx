@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { MAX_FONT_SCALE, Text } from './Text';
+import { createThemedStyles, FONTS, useColors } from './theme';
+
+interface TextFieldProps extends TextInputProps {
+  label: string;
+  error?: string | null;
+}
+
+export function TextField({ label, error, style, ...inputProps }: TextFieldProps): ReactNode {
+  const colors = useColors();
+  const styles = useStyles();
+  return (
+    <View style={styles.field}>
+      <Text variant="label" color="textSecondary" aria-hidden>
+        {label}
+      </Text>
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={colors.textSecondary}
+        selectionColor={colors.accent}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        {...inputProps}
+        style={[styles.input, Boolean(error) && styles.invalidInput, style]}
+      />
+      {Boolean(error) && (
+        <Text variant="caption" color="danger" role="alert">
+          {error}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  field: { gap: 6 },
+  input: {
+    minHeight: 50,
+    paddingHorizontal: 16,
+    paddingVertical: 10,
+    borderRadius: 16,
+    borderWidth: 1,
+    borderColor: colors.surfaceMuted,
+    backgroundColor: colors.surfaceMuted,
+    color: colors.text,
+    fontFamily: FONTS.sans,
+    fontSize: 16,
+  },
+  invalidInput: { borderColor: colors.danger },
+}));
