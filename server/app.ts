@@ -53,6 +53,18 @@ function registerErrorHandlers(app: FastifyInstance, { alerter, log }: AppDepend
   });
 }
 
+/** Without this, a request in flight leaves a keep-alive connection that delays the shutdown. */
+function closeConnectionsOnShutdown(app: FastifyInstance): void {
+  let isShuttingDown = false;
+  app.addHook('preClose', async () => {
+    isShuttingDown = true;
+  });
+  app.addHook('onSend', (_request, reply, _payload, done) => {
+    if (isShuttingDown) reply.header('connection', 'close');
+    done();
+  });
+}
+
 export async function createApp(dependencies: AppDependencies): Promise<FastifyInstance> {
   const { config, pool, verifiers } = dependencies;
   const app = Fastify({
@@ -63,6 +75,7 @@ export async function createApp(dependencies: AppDependencies): Promise<FastifyI
     trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
   });
   registerErrorHandlers(app, dependencies);
+  closeConnectionsOnShutdown(app);
 
   // Each route has its own counters, so naming an imported history cannot block a purchase.
   await app.register(rateLimit, { global: false });

@@ -9,7 +9,7 @@ export type PurchaseVerifier = (purchaseToken: string) => Promise<PurchaseStatus
 /** `null` for a store without credentials. */
 export type PurchaseVerifiers = Record<EntitlementRequest['platform'], PurchaseVerifier | null>;
 
-/** Below the app's own 10 s limit. Apple's client has no timeout option. */
+/** Shorter than the app's own limit. Apple's client has no timeout option. */
 export const STORE_TIMEOUT_MS = 8_000;
 
 const STORE_NAMES = { ios: 'App Store', android: 'Google Play' } as const;

@@ -63,7 +63,7 @@ export async function insertOsmSettlements(db: Kysely<unknown>): Promise<void> {
     )`.execute(db);
 
   const cities = rows.flatMap((row) => {
-    const countryCode = findTerritoryCode(row.latitude, row.longitude);
+    const countryCode = findTerritoryCode(row);
     return countryCode ? [{ ...row, countryCode, population: MIN_POPULATION }] : [];
   });
   await insertCities(db, cities);

@@ -117,7 +117,7 @@ async function publishStagingSchema(db: Database): Promise<void> {
 export async function replaceGazetteer(
   databaseUrl: string,
   extractPaths: string[],
-  { reportProgress }: { reportProgress?: ReportProgress } = {},
+  reportProgress: ReportProgress = () => {},
 ): Promise<Record<string, number>> {
   for (const path of extractPaths) {
     if (!statSync(path, { throwIfNoEntry: false })?.isFile()) {
@@ -129,6 +129,8 @@ export async function replaceGazetteer(
     ...getConnectionConfig(databaseUrl),
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
   });
+  // A lost connection also fails the next statement, which reports it.
+  pool.on('connect', (client) => client.on('error', () => {}));
   const database = new Kysely<unknown>({ dialect: new PostgresDialect({ pool }) });
   try {
     // One connection, because the lock and search_path belong to a session.
@@ -138,7 +140,7 @@ export async function replaceGazetteer(
       await dropSchema(db, STAGING_SCHEMA);
       await dropSchema(db, PREVIOUS_SCHEMA);
       try {
-        await buildStagingSchema(db, databaseUrl, extractPaths, reportProgress ?? (() => {}));
+        await buildStagingSchema(db, databaseUrl, extractPaths, reportProgress);
         const rowCounts = await countRows(db, STAGING_SCHEMA);
         await publishStagingSchema(db);
         return rowCounts;

@@ -4,7 +4,7 @@ import type {
   ReverseGeocodeResponse,
 } from '../../src/core/backend/apiSchemas';
 import { queryRow } from '../database';
-import { findTerritoryCode } from './countryCode';
+import { findTerritoryCode, isNearLand } from './countryCode';
 import { MAX_MERCATOR_LATITUDE, projectToMercator } from './mercator';
 import { RANKING } from './ranking';
 
@@ -14,6 +14,7 @@ const CITY_RADIUS_METERS = 50_000;
 
 const NO_RESULT = { name: null, street: null, city: null, isoCountryCode: null };
 
+// Request data is only ever bound, because PostgreSQL logs the text of a failed statement.
 const POINT = '$1::geometry';
 const SCALE = '$2::float8';
 const COUNTRY_CODE = '$3::text';
@@ -61,11 +62,14 @@ export async function reverseGeocode(
   if (Math.abs(latitude) > MAX_MERCATOR_LATITUDE) return NO_RESULT;
 
   const { x, y, scale } = projectToMercator(latitude, longitude);
-  const territoryCode = findTerritoryCode(latitude, longitude);
+  const territoryCode = findTerritoryCode({ latitude, longitude });
   const place = await queryRow<Omit<ReverseGeocodeResponse, 'isoCountryCode'>>(pool, {
+    // A named statement is planned once per connection. Kysely cannot name statements.
     name: 'reverse_geocode',
     text: LOOKUP_SQL,
     values: [`SRID=3857;POINT(${x.toFixed(2)} ${y.toFixed(2)})`, scale, territoryCode],
   });
-  return { ...place, isoCountryCode: territoryCode };
+  const isInCountry =
+    place.city !== null || place.street !== null || isNearLand({ latitude, longitude });
+  return { ...place, isoCountryCode: isInCountry ? territoryCode : null };
 }
