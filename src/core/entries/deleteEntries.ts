@@ -1,9 +1,12 @@
 import type { Db } from '../database/database';
 import { listEntriesSavedTogether } from './entryQueries';
 
-/** A trigger queues the files of the entries for deletion. */
-export async function deleteEntries(db: Db, entryIds: readonly string[]): Promise<void> {
-  await db.deleteFrom('entries').where('id', 'in', entryIds).execute();
+/** Deletes the entry with the other photos of the same save. A trigger queues their files. */
+export function deleteEntry(db: Db, entryId: string): Promise<void> {
+  return db.transaction().execute(async (trx) => {
+    const entryIds = (await listEntriesSavedTogether(trx, entryId)).map((entry) => entry.id);
+    await trx.deleteFrom('entries').where('id', 'in', entryIds).execute();
+  });
 }
 
 /** Deletes one photo or video. Its caption moves to the next photo of the same save, if any. */
@@ -19,6 +22,6 @@ export function deleteMediaEntry(db: Db, entryId: string): Promise<void> {
         .where('id', '=', nextPhoto.id)
         .execute();
     }
-    await deleteEntries(trx, [entryId]);
+    await trx.deleteFrom('entries').where('id', '=', entryId).execute();
   });
 }
