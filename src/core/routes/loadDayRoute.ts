@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Db } from '../database/database';
+import { MAX_ACCURACY_METERS } from '../detection/thresholds';
 import type { Coordinate } from '../geo/coordinate';
 import type { Stop } from '../stops/stop';
 import { listStopsByDay } from '../stops/stopQueries';
@@ -31,7 +32,6 @@ export interface DayRoute {
   movingDurationMs: number;
 }
 
-const MAX_ACCURACY_METERS = 500;
 /** SQLite returns one point for each interval of this length, which bounds the work in JS. */
 const SAMPLE_INTERVAL_MS = 8 * SECOND_MS;
 
