@@ -1,6 +1,23 @@
-// SCAFFOLD
 import type { ReactNode } from 'react';
+import { BackHandler } from 'react-native';
+import { Overlay } from '../../ui/Overlay';
+import { AreSheetsHiddenContext } from '../../ui/Sheet';
+import { IsAppLockedContext } from './LockableContent';
+import { LockScreen } from './LockScreen';
+import { useAppLock } from './useAppLock';
 
+/** Wraps the root navigator, whose `screenLayout` must be `LockableContent`. */
 export function AppLockGate({ children }: { children: ReactNode }): ReactNode {
-  return children;
+  const { isLocked, isCovered, lastOutcome, requestUnlock } = useAppLock();
+
+  return (
+    <IsAppLockedContext value={isLocked}>
+      <AreSheetsHiddenContext value={isLocked}>{children}</AreSheetsHiddenContext>
+      {isCovered && (
+        <Overlay label="App lock" onRequestClose={() => BackHandler.exitApp()}>
+          <LockScreen isLocked={isLocked} lastOutcome={lastOutcome} onUnlock={requestUnlock} />
+        </Overlay>
+      )}
+    </IsAppLockedContext>
+  );
 }
