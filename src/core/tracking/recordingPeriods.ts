@@ -1,0 +1,55 @@
+import type { Db } from '../database/database';
+import type { Coverage } from '../detection/observation';
+import { invalidateCheckpoints } from './checkpoints';
+
+interface RecordingPeriod {
+  startedAtMs: number;
+  coverage: Coverage;
+  stopMinutes: number;
+}
+
+export function findCurrentPeriod(db: Db): Promise<RecordingPeriod | undefined> {
+  return db
+    .selectFrom('recording_periods')
+    .select(['started_at as startedAtMs', 'coverage', 'stop_minutes as stopMinutes'])
+    .orderBy('started_at', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+}
+
+/** Stores `period` unless its configuration is the current one. */
+export async function startPeriod(db: Db, period: RecordingPeriod): Promise<void> {
+  const current = await findCurrentPeriod(db);
+  if (current?.coverage === period.coverage && current.stopMinutes === period.stopMinutes) return;
+
+  const startedAtMs = Math.max(period.startedAtMs, current?.startedAtMs ?? -Infinity);
+  const columns = { coverage: period.coverage, stop_minutes: period.stopMinutes };
+  await db
+    .insertInto('recording_periods')
+    .values({ started_at: startedAtMs, ...columns })
+    .onConflict((conflict) => conflict.column('started_at').doUpdateSet(columns))
+    .execute();
+  await invalidateCheckpoints(db, [startedAtMs]);
+}
+
+/** Returns the zone that the phone reported at `atMs`, or null if nothing was recorded by then. */
+export async function findTimeZone(db: Db, atMs: number): Promise<string | null> {
+  const period = await db
+    .selectFrom('time_zone_periods')
+    .select('time_zone')
+    .where('started_at', '<=', atMs)
+    .orderBy('started_at', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return period?.time_zone ?? null;
+}
+
+/** Stores that the phone was in `timeZone` from `atMs`, unless that is known. */
+export async function saveTimeZone(db: Db, atMs: number, timeZone: string): Promise<void> {
+  if ((await findTimeZone(db, atMs)) === timeZone) return;
+  await db
+    .insertInto('time_zone_periods')
+    .values({ started_at: atMs, time_zone: timeZone })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
