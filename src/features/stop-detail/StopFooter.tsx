@@ -1,0 +1,52 @@
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import Flag from 'lucide-react-native/icons/flag';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Stop } from '../../core/stops/stop';
+import { endOpenStop } from '../../core/tracking/manualStop';
+import { useDb, useServices } from '../../services/ServicesContext';
+import { Button } from '../../ui/Button';
+import { SCREEN_MARGIN } from '../../ui/theme';
+
+export function StopFooter({ stop }: { stop: Stop }): ReactNode {
+  const db = useDb();
+  const { clock, haptics } = useServices();
+  const endStop = useMutation({
+    mutationFn: () => endOpenStop({ db, clock }),
+    onSuccess: () => haptics.playSuccess(),
+  });
+
+  return (
+    <View style={styles.footer}>
+      <Button
+        label="Add entry"
+        icon={Plus}
+        onPress={() => router.push({ pathname: '/composer', params: { stopId: stop.id } })}
+        style={styles.button}
+      />
+      {stop.departure === null && (
+        <Button
+          label="End stop"
+          icon={Flag}
+          variant="secondary"
+          isBusy={endStop.isPending}
+          onPress={endStop.mutate}
+          style={styles.button}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: {
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingVertical: 12,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 8,
+  },
+  button: { flexGrow: 1 },
+});
