@@ -14,7 +14,8 @@ export interface EntitlementClient {
 }
 
 interface EntitlementClientOptions {
-  backendUrl: string;
+  /** Null in a build without a backend, which sends nothing. */
+  backendUrl: string | null;
   timeoutMs?: number;
 }
 
@@ -24,10 +25,10 @@ export function createEntitlementClient({
   backendUrl,
   timeoutMs = DEFAULT_TIMEOUT_MS,
 }: EntitlementClientOptions): EntitlementClient {
-  const url = `${backendUrl.replace(/\/+$/, '')}/entitlement/verify`;
-
   return {
     async verify({ platform, purchaseToken }) {
+      if (!backendUrl) return 'unavailable';
+      const url = `${backendUrl.replace(/\/+$/, '')}/entitlement/verify`;
       try {
         const response = await fetch(url, {
           method: 'POST',

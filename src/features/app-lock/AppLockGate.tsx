@@ -14,7 +14,12 @@ export function AppLockGate({ children }: { children: ReactNode }): ReactNode {
     <IsAppLockedContext value={isLocked}>
       <AreSheetsHiddenContext value={isLocked}>{children}</AreSheetsHiddenContext>
       {isCovered && (
-        <Overlay label="App lock" onRequestClose={() => BackHandler.exitApp()}>
+        // The key mounts the overlay again on locking, above any sheet that opened meanwhile.
+        <Overlay
+          key={String(isLocked)}
+          label="App lock"
+          onRequestClose={() => BackHandler.exitApp()}
+        >
           <LockScreen isLocked={isLocked} lastOutcome={lastOutcome} onUnlock={requestUnlock} />
         </Overlay>
       )}

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 export const IsAppLockedContext = createContext(false);
 
 /**
- * Wraps each screen of the root navigator. iOS presents a native modal above the lock screen when
- * a link opens it later, so every screen hides its own content.
+ * Wraps each screen of the root navigator, native modals included. It hides the screen in the same
+ * commit that locks the app, whereas Android shows the lock screen's window a moment later.
  *
  * A screen that opens while the app is locked mounts only after unlocking. A screen that was
  * already open stays mounted, which keeps its draft and the result of a system picker.
