@@ -1,8 +1,8 @@
 import { createId } from '../database/createId';
 import type { Db } from '../database/database';
-import type { StopSource } from '../database/tables/stops';
+import type { NameState, StopSource } from '../database/tables/stops';
 import type { Coordinate } from '../geo/coordinate';
-import { listNearbyPlaces, type NearbyPlace } from './nearbyPlaces';
+import { listNearbyPlaces } from './nearbyPlaces';
 import { requestPlaceName } from './requestPlaceName';
 
 const USER_NAMED_REUSE_RADIUS_METERS = 50;
@@ -21,10 +21,8 @@ export interface PlaceRequest {
   isLookupDeferred?: boolean;
 }
 
-function isWithinReuseRadius({ place, distanceMeters }: NearbyPlace): boolean {
-  const radiusMeters =
-    place.name_state === 'user' ? USER_NAMED_REUSE_RADIUS_METERS : DEFAULT_REUSE_RADIUS_METERS;
-  return distanceMeters <= radiusMeters;
+export function getReuseRadiusMeters(nameState: NameState): number {
+  return nameState === 'user' ? USER_NAMED_REUSE_RADIUS_METERS : DEFAULT_REUSE_RADIUS_METERS;
 }
 
 /**
@@ -36,7 +34,9 @@ export async function findOrCreatePlace(db: Db, request: PlaceRequest): Promise<
   const name = request.name?.trim() || null;
   const nearbyPlaces = await listNearbyPlaces(db, coordinate, USER_NAMED_REUSE_RADIUS_METERS);
   const reusedPlace = nearbyPlaces.find(
-    (nearby) => isWithinReuseRadius(nearby) && (name === null || nearby.place.name === name),
+    ({ place, distanceMeters }) =>
+      distanceMeters <= getReuseRadiusMeters(place.name_state) &&
+      (name === null || place.name === name),
   )?.place;
 
   if (reusedPlace !== undefined) {

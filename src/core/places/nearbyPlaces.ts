@@ -8,7 +8,7 @@ import {
   type Coordinate,
 } from '../geo/coordinate';
 
-export interface NearbyPlace {
+interface NearbyPlace {
   place: Selectable<PlaceTable>;
   distanceMeters: number;
 }
