@@ -1,0 +1,113 @@
+import { router } from 'expo-router';
+import { useMemo, type ReactNode } from 'react';
+import { FlatList, View } from 'react-native';
+import {
+  getVisitDurationMs,
+  type PlacePhoto,
+  type PlaceVisits,
+} from '../../core/world/loadPlaceVisits';
+import { useFormatter } from '../../services/LocaleContext';
+import { useNowMs } from '../../services/useClockValue';
+import { Card } from '../../ui/Card';
+import { Divider } from '../../ui/Divider';
+import { Text } from '../../ui/Text';
+import { createThemedStyles, RADII, SCREEN_MARGIN } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { Thumbnail } from '../entries/Thumbnail';
+import { StopMap } from '../map/StopMap';
+import { Totals } from '../map/Totals';
+import { formatLocality } from './formatLocality';
+
+function PhotoStrip({ photos }: { photos: PlacePhoto[] }): ReactNode {
+  const styles = useStyles();
+  const { formatDay } = useFormatter();
+  return (
+    <FlatList
+      horizontal
+      data={photos}
+      initialNumToRender={4}
+      showsHorizontalScrollIndicator={false}
+      keyExtractor={({ entryId }) => entryId}
+      renderItem={({ item: { entryId, stopId, day, thumbnailPath } }) => (
+        <Touchable
+          aria-label={`Photo from ${formatDay(day, 'date')}`}
+          onPress={() => router.push({ pathname: `/stop/${stopId}`, params: { entryId } })}
+        >
+          <Thumbnail path={thumbnailPath} style={styles.photo} />
+        </Touchable>
+      )}
+      contentContainerStyle={styles.photos}
+    />
+  );
+}
+
+function VisitDate({ label, day }: { label: string; day: string }): ReactNode {
+  const styles = useStyles();
+  const { formatRelativeDay } = useFormatter();
+  return (
+    <View accessible style={styles.date}>
+      <Text color="textSecondary">{label}</Text>
+      <Text variant="button">{formatRelativeDay(day, 'date')}</Text>
+    </View>
+  );
+}
+
+export function PlaceHeader({ place }: { place: PlaceVisits }): ReactNode {
+  const { visits, photos } = place;
+  const styles = useStyles();
+  const { formatNumber, formatDuration } = useFormatter();
+  const nowMs = useNowMs();
+  const totalMs = useMemo(
+    () => visits.reduce((sum, visit) => sum + getVisitDurationMs(visit, nowMs), 0),
+    [visits, nowMs],
+  );
+  const locality = formatLocality(place);
+  const [lastVisit] = visits;
+  const firstVisit = visits.at(-1);
+
+  return (
+    <View>
+      <StopMap coordinate={place.coordinate} bottomInset={RADII.sheet} style={styles.map} />
+      <View style={styles.sheet}>
+        <View style={styles.titles}>
+          <Text variant="display" role="heading" style={styles.name}>
+            {place.displayName}
+          </Text>
+          {locality !== null && <Text color="textSecondary">{locality}</Text>}
+        </View>
+        <Card style={styles.card}>
+          <Totals
+            totals={[
+              {
+                value: formatNumber(visits.length),
+                label: visits.length === 1 ? 'visit' : 'visits',
+              },
+              { value: formatDuration(totalMs), label: 'in total' },
+            ]}
+          />
+          <Divider />
+          {firstVisit && <VisitDate label="First visit" day={firstVisit.day} />}
+          {lastVisit && <VisitDate label="Last visit" day={lastVisit.day} />}
+        </Card>
+        {photos.length > 0 && <PhotoStrip photos={photos} />}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  map: { height: 232, marginBottom: -RADII.sheet },
+  sheet: {
+    paddingTop: 22,
+    gap: 16,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    backgroundColor: colors.background,
+  },
+  titles: { paddingHorizontal: SCREEN_MARGIN, gap: 2 },
+  name: { fontSize: 32, lineHeight: 38 },
+  card: { marginHorizontal: SCREEN_MARGIN, padding: 16, gap: 10 },
+  date: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 12 },
+  photos: { paddingHorizontal: SCREEN_MARGIN, gap: 8 },
+  photo: { width: 104, height: 104 },
+}));
