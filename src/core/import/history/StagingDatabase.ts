@@ -44,14 +44,16 @@ const SETUP_STATEMENTS = [
  */
 export class StagingDatabase {
   private constructor(
+    readonly id: string,
     private readonly connection: SqliteConnection,
     private readonly deleteFiles: () => Promise<void>,
   ) {}
 
   static async open({ sqlite, fileStore }: StagingDependencies): Promise<StagingDatabase> {
-    const directory = `${STAGING_DIRECTORY}/${createId()}`;
+    const id = createId();
+    const directory = `${STAGING_DIRECTORY}/${id}`;
     const connection = await sqlite.open(`${directory}/staging.db`);
-    const staging = new StagingDatabase(connection, () => fileStore.delete(directory));
+    const staging = new StagingDatabase(id, connection, () => fileStore.delete(directory));
     try {
       for (const statement of SETUP_STATEMENTS) await connection.execute(statement);
       return staging;

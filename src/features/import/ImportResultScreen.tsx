@@ -1,0 +1,122 @@
+import { router } from 'expo-router';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import { useState, type ReactNode } from 'react';
+import type { ImportResult } from '../../core/import/importJobs';
+import { useFormatter } from '../../services/LocaleContext';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { FormScreen } from '../../ui/FormScreen';
+import { navigateBack } from '../../ui/navigateBack';
+import { TrailIllustration } from '../../ui/TrailIllustration';
+import { formatImportCounts, hasImportedRows } from './importText';
+import { UndoImportSheet } from './UndoImportSheet';
+
+interface ImportResultScreenProps {
+  title: string;
+  result: ImportResult;
+  /** The day that "See it in your journal" opens. */
+  day: string | undefined;
+  /** Imports what a cancelled or failed job left out. */
+  onContinue: () => void;
+  /** Notes that are particular to the kind of import. */
+  children?: ReactNode;
+}
+
+/** `addedRows` is null when the job added nothing. */
+function ResultMessage({
+  state,
+  addedRows,
+}: {
+  state: ImportResult['state'];
+  addedRows: string | null;
+}): ReactNode {
+  const outcome = addedRows === null ? 'Nothing was added.' : `Added ${addedRows} so far.`;
+  if (state === 'cancelled') {
+    return (
+      <EmptyState
+        icon={CirclePause}
+        title="Import cancelled"
+        message={`${outcome} You can import the rest now or later. Nothing is added twice.`}
+      />
+    );
+  }
+  if (state === 'failed') {
+    return (
+      <EmptyState
+        icon={CircleAlert}
+        tone="danger"
+        title="The import could not finish"
+        message={`${outcome} Check that this phone has free space, then try again. Nothing is added twice.`}
+      />
+    );
+  }
+  if (addedRows === null) {
+    return (
+      <EmptyState
+        icon={CircleCheck}
+        tone="route"
+        title="Nothing new"
+        message="Your journal already had all of this."
+      />
+    );
+  }
+  return (
+    <EmptyState
+      illustration={<TrailIllustration />}
+      title="Import complete"
+      message={`Added ${addedRows} to your journal.`}
+    />
+  );
+}
+
+export function ImportResultScreen({
+  title,
+  result,
+  day,
+  onContinue,
+  children,
+}: ImportResultScreenProps): ReactNode {
+  const formatter = useFormatter();
+  const [isUndoVisible, setIsUndoVisible] = useState(false);
+  const hasRows = hasImportedRows(result);
+  const isDone = result.state === 'done';
+
+  const footer = (
+    <>
+      {isDone && hasRows && (
+        <Button
+          label="See it in your journal"
+          onPress={() => router.dismissTo({ pathname: '/', params: { day } })}
+        />
+      )}
+      {!isDone && (
+        <Button
+          label={result.state === 'failed' ? 'Try again' : 'Import the rest'}
+          onPress={onContinue}
+        />
+      )}
+      <Button label={isDone ? 'Done' : 'Close'} variant="secondary" onPress={navigateBack} />
+      {hasRows && (
+        <Button label="Undo this import" variant="text" onPress={() => setIsUndoVisible(true)} />
+      )}
+    </>
+  );
+  return (
+    <FormScreen title={title} footer={footer}>
+      <ResultMessage
+        state={result.state}
+        addedRows={hasRows ? formatImportCounts(formatter, result) : null}
+      />
+      {children}
+      <UndoImportSheet
+        isVisible={isUndoVisible}
+        jobId={result.jobId}
+        counts={result}
+        onClose={() => setIsUndoVisible(false)}
+        onUndone={navigateBack}
+      />
+    </FormScreen>
+  );
+}
