@@ -7,11 +7,13 @@ import {
   type Coordinate,
 } from '../geo/coordinate';
 import { SECOND_MS } from '../time/durations';
+import type { LocationPoint } from './observation';
 
 /** Points are merged into cells, so that the size of a cluster is independent of its duration. */
 const CELL_RADIUS_METERS = 10;
 /** The weight of a point before the time spent at it is known. */
 const INITIAL_WEIGHT_MS = SECOND_MS;
+const MIN_REFINEMENT_FACTOR = 2;
 
 /** Metres from the origin of a cluster. */
 export interface Offset {
@@ -38,6 +40,9 @@ export interface Cluster {
   firstMs: number;
   /** The latest time at which the device was in the cluster. */
   lastMs: number;
+  lastAccuracyMeters: number | null;
+  /** The first point after the latest position that was too inaccurate to be one. */
+  inaccuratePoint: LocationPoint | null;
   minDurationMs: number;
   /** The first `visit_arrival`. */
   visitArrivalMs: number | null;
@@ -47,11 +52,8 @@ export interface Cluster {
   exit: { kind: 'visit_departure' | 'region_exit'; recordedAtMs: number } | null;
 }
 
-export function createCluster(
-  { latitude, longitude }: Coordinate,
-  atMs: number,
-  minDurationMs: number,
-): Cluster {
+export function createCluster(point: LocationPoint, minDurationMs: number): Cluster {
+  const { latitude, longitude, recordedAtMs: atMs } = point;
   const offset = { eastMeters: 0, northMeters: 0 };
   return {
     origin: { latitude, longitude },
@@ -61,6 +63,8 @@ export function createCluster(
     lastCellIndex: 0,
     firstMs: atMs,
     lastMs: atMs,
+    lastAccuracyMeters: point.accuracyMeters,
+    inaccuratePoint: null,
     minDurationMs,
     visitArrivalMs: null,
     userPresenceMs: null,
@@ -86,6 +90,18 @@ function toOffset({ origin }: Cluster, { latitude, longitude }: Coordinate): Off
 
 export function getCentroidDistanceMeters(cluster: Cluster, coordinate: Coordinate): number {
   return getDistanceMeters(toCoordinate(cluster, cluster.centroid), coordinate);
+}
+
+/** Like `getCentroidDistanceMeters`, if the device stayed at its latest position until `atMs`. */
+export function getDistanceAfterStayMeters(
+  cluster: Cluster,
+  coordinate: Coordinate,
+  atMs: number,
+): number {
+  const stayMs = Math.max(0, atMs - cluster.lastMs);
+  const fraction = stayMs / (cluster.weightMs + stayMs);
+  const centroid = moveTowards(cluster.centroid, getLastCell(cluster), fraction);
+  return getDistanceMeters(toCoordinate(cluster, centroid), coordinate);
 }
 
 export function getLastCell(cluster: Cluster): Cell {
@@ -120,9 +136,22 @@ function addToCell(cluster: Cluster, visit: Cell): void {
   cluster.lastCellIndex = index;
 }
 
-export function addPosition(cluster: Cluster, coordinate: Coordinate, atMs: number): void {
-  const offset = toOffset(cluster, coordinate);
+export function addPosition(cluster: Cluster, point: LocationPoint, atMs: number): void {
+  const offset = toOffset(cluster, point);
   addToCell(cluster, { ...offset, weightMs: INITIAL_WEIGHT_MS, firstMs: atMs, lastMs: atMs });
+  cluster.lastAccuracyMeters = point.accuracyMeters;
+  cluster.inaccuratePoint = null;
+}
+
+/** Whether `point` is a much better fix of the latest position, and not a movement from it. */
+export function refinesLastPosition(cluster: Cluster, point: LocationPoint): boolean {
+  const { lastAccuracyMeters } = cluster;
+  if (lastAccuracyMeters === null || point.accuracyMeters === null) return false;
+  const distanceMeters = getOffsetDistanceMeters(getLastCell(cluster), toOffset(cluster, point));
+  return (
+    point.accuracyMeters * MIN_REFINEMENT_FACTOR <= lastAccuracyMeters &&
+    distanceMeters <= lastAccuracyMeters
+  );
 }
 
 /** Records that the device stayed at its latest position until `untilMs`. */
@@ -145,4 +174,6 @@ export function mergeClusters(target: Cluster, source: Cluster): void {
   }
   target.userPresenceMs ??= source.userPresenceMs;
   target.exit = source.exit;
+  target.lastAccuracyMeters = source.lastAccuracyMeters;
+  target.inaccuratePoint = source.inaccuratePoint;
 }

@@ -11,7 +11,7 @@ import type { ClosedStop } from './observation';
 import { STOP_RADIUS_METERS } from './thresholds';
 
 /** Arrival and departure are taken from the points within this distance of the stop's position. */
-const CORE_RADIUS_METERS = 40;
+const CORE_RADIUS_METERS = 25;
 /** A longer time outside the core is part of the stop, and not a walk into or out of it. */
 const MAX_WALK_MS = 5 * MINUTE_MS;
 const MIN_RADIUS_METERS = 10;

@@ -8,23 +8,20 @@ import { estimateTravelMs, getWalkingMs, MAX_LOCAL_TRIP_METERS } from './travelT
 export const REGION_EXIT_DELAY_MS = 5 * MINUTE_MS;
 /** Before a long trip, a shorter silence at a new position is a tunnel, a delay or boarding. */
 const MIN_STAY_BEFORE_LONG_TRIP_MS = HOUR_MS;
+/** An inaccurate point that is longer before the next accurate one is noise during the stay. */
+const MAX_UNDERGROUND_TRIP_MS = 30 * MINUTE_MS;
 /** A gap that a walk fills to within these factors is a walk. */
 const SLOW_WALK_FACTOR = 1.3;
 const FAST_WALK_FACTOR = 0.75;
 
-/** Returns when the device left its latest position in `cluster`, given the next point. */
-export function estimateDepartureMs(cluster: Cluster, next: LocationPoint): number {
-  const { exit, lastMs } = cluster;
-  if (exit?.kind === 'visit_departure') return lastMs;
+function getLastPositionDistanceMeters(cluster: Cluster, point: LocationPoint): number {
+  return getDistanceMeters(toCoordinate(cluster, getLastCell(cluster)), point);
+}
 
-  const distanceMeters = getDistanceMeters(toCoordinate(cluster, getLastCell(cluster)), next);
-  const walkingMs = getWalkingMs(distanceMeters);
-  if (exit !== null) {
-    const walkStartMs = Math.min(exit.recordedAtMs, next.recordedAtMs - walkingMs);
-    return Math.max(lastMs, walkStartMs, exit.recordedAtMs - REGION_EXIT_DELAY_MS);
-  }
-
-  const departureMs = Math.max(lastMs, next.recordedAtMs - estimateTravelMs(distanceMeters));
+/** Returns the departure that a trip of `distanceMeters` ending at `arrivalMs` implies. */
+function subtractTravelTime(cluster: Cluster, arrivalMs: number, distanceMeters: number): number {
+  const { lastMs } = cluster;
+  const departureMs = Math.max(lastMs, arrivalMs - estimateTravelMs(distanceMeters));
   const hasStayed =
     cluster.visitArrivalMs !== null ||
     cluster.userPresenceMs !== null ||
@@ -34,7 +31,33 @@ export function estimateDepartureMs(cluster: Cluster, next: LocationPoint): numb
   if (distanceMeters > MAX_LOCAL_TRIP_METERS) {
     return departureMs - lastMs >= MIN_STAY_BEFORE_LONG_TRIP_MS ? departureMs : lastMs;
   }
-  const gapMs = next.recordedAtMs - lastMs;
+  const gapMs = arrivalMs - lastMs;
+  const walkingMs = getWalkingMs(distanceMeters);
   const isWalk = gapMs >= walkingMs * FAST_WALK_FACTOR && gapMs <= walkingMs * SLOW_WALK_FACTOR;
   return isWalk ? lastMs : departureMs;
+}
+
+/** Returns when the device left its latest position in `cluster`, given the next point. */
+export function estimateDepartureMs(cluster: Cluster, next: LocationPoint): number {
+  const { exit, lastMs, inaccuratePoint } = cluster;
+  if (exit?.kind === 'visit_departure') return lastMs;
+
+  const distanceMeters = getLastPositionDistanceMeters(cluster, next);
+  if (exit !== null) {
+    const walkStartMs = next.recordedAtMs - getWalkingMs(distanceMeters);
+    const earliestMs = Math.max(lastMs, exit.recordedAtMs - REGION_EXIT_DELAY_MS);
+    const departureMs = Math.max(earliestMs, Math.min(exit.recordedAtMs, walkStartMs));
+    return Math.min(departureMs, next.recordedAtMs);
+  }
+
+  // A phone that goes underground ends its silence with inaccurate points.
+  const isPartOfTrip =
+    inaccuratePoint !== null &&
+    next.recordedAtMs - inaccuratePoint.recordedAtMs <= MAX_UNDERGROUND_TRIP_MS;
+  if (!isPartOfTrip) return subtractTravelTime(cluster, next.recordedAtMs, distanceMeters);
+  return subtractTravelTime(
+    cluster,
+    inaccuratePoint.recordedAtMs,
+    Math.min(distanceMeters, getLastPositionDistanceMeters(cluster, inaccuratePoint)),
+  );
 }

@@ -1,4 +1,5 @@
-import { createDetectorState, finishDetection, observe, takeSettledStops } from './detector';
+import { finishDetection, observe } from './detector';
+import { createDetectorState, takeSettledStops } from './detectorState';
 import type { ClosedStop, LocationPoint } from './observation';
 
 export interface ImportDetector {

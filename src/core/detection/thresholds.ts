@@ -13,3 +13,5 @@ export const MAX_EXTENSION_GAP_MS = 7 * DAY_MS;
 export const MAX_UNRECORDED_GAP_MS = 5 * MINUTE_MS;
 /** A less accurate point cannot be part of a stop. It can only prove that the device left one. */
 export const MAX_ACCURACY_METERS = 200;
+/** A return to a stop within this time continues it. */
+export const MAX_REJOIN_GAP_MS = 5 * MINUTE_MS;

@@ -1,5 +1,5 @@
 import type { Db } from '../database/database';
-import type { DetectorState } from '../detection/detector';
+import type { DetectorState } from '../detection/detectorState';
 import { MAX_EXTENSION_GAP_MS } from '../detection/thresholds';
 import { HOUR_MS } from '../time/durations';
 

@@ -1,12 +1,12 @@
 import type { Db } from '../database/database';
+import { observe } from '../detection/detector';
 import {
   getUnsettledStartMs,
-  listProvisionalStops,
-  observe,
   takeSettledStops,
   type DetectorState,
-} from '../detection/detector';
+} from '../detection/detectorState';
 import type { DetectedStop, Observation } from '../detection/observation';
+import { listProvisionalStops } from '../detection/provisionalStops';
 import { toEpochHour, type Checkpoint } from './checkpoints';
 import { getHorizonMs, type RecordingContext } from './recordingContext';
 

@@ -1,6 +1,6 @@
 import type { Db } from '../database/database';
 import { runInTransaction } from '../database/runInTransaction';
-import { createDetectorState } from '../detection/detector';
+import { createDetectorState } from '../detection/detectorState';
 import { getSettings } from '../settings/settings';
 import type { Stop } from '../stops/stop';
 import { findOpenStop } from '../stops/stopQueries';
