@@ -69,9 +69,7 @@ export async function listEntriesSavedTogether(db: Db, entryId: string): Promise
 }
 
 /** Returns the photos and videos of the entry's stop, or those without a stop on its day. */
-export async function listViewerEntries(db: Db, entryId: string): Promise<Entry[]> {
-  const entry = await findEntry(db, entryId);
-  if (entry === null) return [];
+export function listViewerEntries(db: Db, entry: Pick<Entry, 'stopId' | 'day'>): Promise<Entry[]> {
   return listEntries(db, (eb) =>
     eb.and([
       eb('entries.type', 'in', ['photo', 'video']),
