@@ -53,7 +53,7 @@ function DrawnMap(props: MapViewProps): ReactNode {
       region,
       camera: update(last?.region === region ? last.camera : fittedCamera),
     }));
-  }, props.onPress);
+  });
 
   const reportRegion = useEffectEvent(() => props.onRegionChange?.(getCameraRegion(camera, frame)));
   useEffect(() => {

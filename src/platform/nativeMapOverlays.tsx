@@ -31,7 +31,6 @@ export function NativeMarker({ marker, onPress }: NativeMarkerProps): ReactNode 
       zIndex={marker.isSelected ? 2 : 1}
       tracksViewChanges={!isLaidOut}
       accessibilityLabel={marker.accessibilityLabel}
-      stopPropagation
       onPress={() => onPress?.(marker.id)}
     >
       <View collapsable={false} onLayout={() => setIsLaidOut(true)}>

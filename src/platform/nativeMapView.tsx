@@ -24,7 +24,7 @@ function toMapRegion({ latitude, longitude, latitudeDelta, longitudeDelta }: Reg
 }
 
 function PlatformMap(props: MapViewProps): ReactNode {
-  const { region, markers, lines, polygons, isStill = false, onPress, onRegionChange } = props;
+  const { region, markers, lines, polygons, isStill = false, onRegionChange } = props;
   const { top = 0, bottom = 0 } = props.insets ?? {};
   const isAndroid = Platform.OS === 'android';
   const isDarkTheme = useIsDarkTheme();
@@ -52,7 +52,6 @@ function PlatformMap(props: MapViewProps): ReactNode {
       initialRegion={region}
       // The padding also keeps the provider's logo and legal link uncovered.
       mapPadding={{ top, bottom, left: 0, right: 0 }}
-      paddingAdjustmentBehavior="never"
       userInterfaceStyle={isDarkTheme ? 'dark' : 'light'}
       mapType={isAndroid ? 'standard' : 'mutedStandard'}
       customMapStyle={isAndroid ? createGoogleMapStyle(mapColors) : undefined}
@@ -71,9 +70,6 @@ function PlatformMap(props: MapViewProps): ReactNode {
       showsMyLocationButton={false}
       onMapReady={() => setIsReady(true)}
       onLayout={({ nativeEvent }) => setIsLaidOut(nativeEvent.layout.height > top + bottom)}
-      onPress={({ nativeEvent }) => {
-        if (nativeEvent.action !== 'marker-press') onPress?.();
-      }}
       onRegionChangeComplete={(nativeRegion) => {
         if (hasMoved.current) onRegionChange?.(toMapRegion(nativeRegion));
       }}

@@ -37,8 +37,6 @@ export interface MapViewProps {
   /** A still map ignores touches, so it can be part of a card or a list. */
   isStill?: boolean;
   onMarkerPress?: (markerId: string) => void;
-  /** Called for a press that is not on a marker. */
-  onPress?: () => void;
   /** Called with the area between the insets after each movement. Both deltas are positive. */
   onRegionChange?: (region: MapRegion) => void;
   accessibilityLabel: string;

@@ -22,7 +22,6 @@ function readTouch({ nativeEvent }: GestureResponderEvent): Point & { spread: nu
 /** Pans by dragging, and zooms by pinching or with the mouse wheel. */
 export function useMapGestures(
   updateCamera: (update: (camera: Camera) => Camera) => void,
-  onPress?: () => void,
 ): MapGestures {
   const [isDragging, setIsDragging] = useState(false);
   const lastTouch = useRef({ x: 0, y: 0, spread: 0 });
@@ -48,10 +47,7 @@ export function useMapGestures(
         setIsDragging(true);
         updateCamera((camera) => zoomCamera(panCamera(camera, offset), levelCount));
       },
-      onResponderRelease() {
-        if (!isDragging) onPress?.();
-        setIsDragging(false);
-      },
+      onResponderRelease: () => setIsDragging(false),
       onWheel: ({ deltaY }) =>
         updateCamera((camera) => zoomCamera(camera, -deltaY / WHEEL_DISTANCE_PER_ZOOM_LEVEL)),
     },

@@ -74,11 +74,11 @@ export function DayRouteView({ route, entrySummaries }: DayRouteViewProps): Reac
   const [fittedContentKey, setFittedContentKey] = useState(contentKey);
   if (fittedContentKey !== contentKey) {
     setFittedContentKey(contentKey);
-    setSelectedStopId(null);
     showWholeRoute();
   }
 
   function showWholeRoute(): void {
+    setSelectedStopId(null);
     setRegion(getEnclosingRegion(coordinates));
     setVisibleRegion(null);
   }
@@ -120,7 +120,6 @@ export function DayRouteView({ route, entrySummaries }: DayRouteViewProps): Reac
         lines={route.lines}
         markers={createRouteMarkers(pins, route.endCoordinate, selectedStopId)}
         onMarkerPress={selectPin}
-        onPress={() => setSelectedStopId(null)}
         onRegionChange={setVisibleRegion}
         accessibilityLabel="Map of the day’s route"
         style={StyleSheet.absoluteFill}
