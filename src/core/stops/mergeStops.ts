@@ -39,6 +39,8 @@ export function mergeStops(
 
     const [earlier, later] = other === previous ? [other, stop] : [stop, other];
     const dominant = getDominantStop(earlier, later, nowMs);
+    // Detection continues an open stop only at the position where the device is.
+    const { coordinate, radiusMeters } = later.departure === null ? later : dominant;
     // The update precedes the delete, which would otherwise remove the earlier stop's place.
     const result = await saveStopEdit(
       trx,
@@ -50,9 +52,9 @@ export function mergeStops(
           timeZone: dominant.timeZone,
         }),
         place_id: dominant.placeId,
-        lat: dominant.coordinate.latitude,
-        lon: dominant.coordinate.longitude,
-        radius_m: dominant.radiusMeters,
+        lat: coordinate.latitude,
+        lon: coordinate.longitude,
+        radius_m: radiusMeters,
         import_job_id: await findSharedImportJobId(trx, [earlier.id, later.id]),
       },
     );
