@@ -57,11 +57,18 @@ export async function installReplacement(fileStore: FileStore): Promise<void> {
   }
 }
 
-/**
- * Deletes replaced journals and uncommitted replacements. It can take minutes, so it runs outside
- * the database lock. No restore may be in progress.
- */
-export async function deleteReplacementLeftovers(fileStore: FileStore): Promise<void> {
-  await fileStore.delete(DISCARDED_DIRECTORY);
-  await fileStore.delete(STAGING_DIRECTORY);
+async function deleteChildren(fileStore: FileStore, directory: string): Promise<void> {
+  for (const name of await fileStore.listDirectory(directory)) {
+    await fileStore.delete(`${directory}/${name}`);
+  }
+}
+
+/** Deletes the files of replaced journals. It can take minutes, so it holds no database lock. */
+export function deleteDiscardedJournals(fileStore: FileStore): Promise<void> {
+  return deleteChildren(fileStore, DISCARDED_DIRECTORY);
+}
+
+/** Deletes the uncommitted replacements that exist now. No restore may be in progress. */
+export function deleteStagedJournals(fileStore: FileStore): Promise<void> {
+  return deleteChildren(fileStore, STAGING_DIRECTORY);
 }

@@ -1,6 +1,44 @@
-// SCAFFOLD
+import { router } from 'expo-router';
+import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Images from 'lucide-react-native/icons/images';
+import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
+import { useFormatter } from '../../services/LocaleContext';
+import { useSettings } from '../../services/SettingsContext';
+import { useNowMs } from '../../services/useClockValue';
+import { ListRow } from '../../ui/ListRow';
+import { Section } from '../../ui/Section';
+import { StorageUsageRow } from './StorageUsageRow';
 
 export function DataSettingsSection(): ReactNode {
-  return null;
+  const { last_backup_at: lastBackupAtMs } = useSettings();
+  const formatter = useFormatter();
+  const nowMs = useNowMs();
+
+  return (
+    <Section
+      title="Your data"
+      footnote="Your journal is not part of your phone’s own backup. Export a backup to keep it safe or to move to a new phone."
+    >
+      <ListRow
+        icon={Images}
+        title="Import photos or history"
+        onPress={() => router.push('/import')}
+      />
+      <ListRow icon={Share} title="Export GPX" onPress={() => router.push('/export-gpx')} />
+      <ListRow
+        icon={Archive}
+        title="Export backup"
+        value={lastBackupAtMs === null ? 'Never' : formatter.formatTimeAgo(nowMs - lastBackupAtMs)}
+        onPress={() => router.push('/backup')}
+      />
+      <ListRow
+        icon={ArchiveRestore}
+        title="Restore backup"
+        onPress={() => router.push('/restore')}
+      />
+      <StorageUsageRow />
+    </Section>
+  );
 }
