@@ -1,6 +1,6 @@
 import { yieldToEventLoop } from '../async/yieldToEventLoop';
 import type { Db } from '../database/database';
-import { findCountryCode } from '../geo/countries';
+import { findCountryCode, listCountries } from '../geo/countries';
 
 /** Small enough that the boundary searches of one batch do not block a frame for long. */
 const BATCH_SIZE = 20;
@@ -20,6 +20,10 @@ export async function fillCountryCodes(db: Db): Promise<void> {
       .execute();
     if (places.length === 0) return;
 
+    // The first call loads the boundaries, which takes too long to share a task with the searches.
+    listCountries();
+    await yieldToEventLoop();
+
     const results = places.map((place) => ({
       ...place,
       countryCode: findCountryCode({ latitude: place.lat, longitude: place.lon }),
@@ -34,7 +38,5 @@ export async function fillCountryCodes(db: Db): Promise<void> {
           .execute();
       }
     });
-    if (places.length < BATCH_SIZE) return;
-    await yieldToEventLoop();
   }
 }

@@ -1,0 +1,15 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+/** Presses the button of the topmost screen or sheet that has this name. */
+export async function pressButton(name: string | RegExp) {
+  const buttons = await screen.findAllByRole('button', { name });
+  await fireEvent.press(buttons.at(-1)!);
+}
+
+/** Sets the `MomentField` with this label to `HH:MM`, through its picker. */
+export async function chooseTime(label: string, time: string) {
+  await pressButton(new RegExp(`^${label}: `));
+  const minuteOfDay = Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+  await fireEvent(await screen.findByLabelText('Time'), 'change', minuteOfDay);
+  await pressButton('Done');
+}
