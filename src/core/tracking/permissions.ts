@@ -24,3 +24,9 @@ export interface Permissions {
 export function hasLocationAccess({ access }: LocationPermission): boolean {
   return access === 'always' || access === 'whileUsing';
 }
+
+/** Prompts in the order that both platforms require. */
+export async function requestAlwaysAccess(permissions: Permissions): Promise<LocationPermission> {
+  const permission = await permissions.requestForegroundLocation();
+  return permission.access === 'whileUsing' ? permissions.requestBackgroundLocation() : permission;
+}

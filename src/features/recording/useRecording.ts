@@ -1,2 +1,40 @@
-// SCAFFOLD
-export function useRecording(): void {}
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { SECOND_MS } from '../../core/time/durations';
+import { refreshStops } from '../../core/tracking/recordPoints';
+import { syncRecording } from '../../core/tracking/syncRecording';
+import { useServices } from '../../services/ServicesContext';
+import { useSettings } from '../../services/SettingsContext';
+import { isAppInBackground, useOnForeground } from '../../services/useOnForeground';
+
+const REFRESH_INTERVAL_MS = 20 * SECOND_MS;
+
+/** Keeps recording in step with the settings, the permission and the clock. Mount it once. */
+export function useRecording(): void {
+  const services = useServices();
+  const { database, clock, permissions } = services;
+  const { onboarded, tracking_mode: mode, stop_minutes: stopMinutes } = useSettings();
+  const configuration = `${onboarded}/${mode}/${stopMinutes}`;
+  const syncedConfigurationRef = useRef(configuration);
+
+  // Android refuses to start its foreground service from the background. After a failure the next
+  // foreground retries, and the recording status reports that no location arrives.
+  const sync = useEffectEvent(() => {
+    if (!isAppInBackground()) syncRecording(services).catch(() => undefined);
+  });
+
+  useOnForeground(() => syncRecording(services));
+  useEffect(() => permissions.subscribeToChanges(() => sync()), [permissions]);
+  useEffect(() => {
+    if (syncedConfigurationRef.current === configuration) return;
+    syncedConfigurationRef.current = configuration;
+    sync();
+  }, [configuration]);
+
+  // A still phone sends no events in Low-power mode, so only the clock can open its stop.
+  useEffect(() => {
+    const timer = setInterval(() => {
+      if (!isAppInBackground()) refreshStops({ db: database.db, clock }).catch(() => undefined);
+    }, REFRESH_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [database, clock]);
+}
