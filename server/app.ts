@@ -26,7 +26,7 @@ const CLIENT_ERRORS: Record<number, string> = {
   429: 'rate_limited',
 };
 
-export interface AppDependencies {
+interface AppDependencies {
   config: Pick<ServerConfig, 'rateLimitPerMinute' | 'trustedProxies'>;
   pool: Pool;
   verifiers: PurchaseVerifiers;

@@ -74,12 +74,16 @@ const FILL_BOUNDARIES_SQL = `
   )
   INSERT INTO boundaries SELECT name, priority, ST_Subdivide(geom, ${MAX_VERTEX_COUNT}) FROM ranked`;
 
+// A slower build for faster lookups: GiST scans a page linearly, so half-full pages cost less, and
+// the pages of the default sorted build overlap more.
+const INDEX_OPTIONS_SQL = 'WITH (buffering = on, fillfactor = 50)';
+
 const INDEX_OSM_DATA_SQL = `
-  CREATE INDEX ON venues USING gist (reach);
-  CREATE INDEX ON homes USING gist (geom);
-  CREATE INDEX ON addresses USING gist (geom);
-  CREATE INDEX ON streets USING gist (geom);
-  CREATE INDEX ON boundaries USING gist (geom);
+  CREATE INDEX ON venues USING gist (reach) ${INDEX_OPTIONS_SQL};
+  CREATE INDEX ON homes USING gist (geom) ${INDEX_OPTIONS_SQL};
+  CREATE INDEX ON addresses USING gist (geom) ${INDEX_OPTIONS_SQL};
+  CREATE INDEX ON streets USING gist (geom) ${INDEX_OPTIONS_SQL};
+  CREATE INDEX ON boundaries USING gist (geom) ${INDEX_OPTIONS_SQL};
   ANALYZE venues, homes, addresses, streets, boundaries`;
 
 const INDEX_CITIES_SQL = `

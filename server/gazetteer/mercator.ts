@@ -3,7 +3,7 @@ const EARTH_RADIUS_METERS = 6_378_137;
 /** The limit of EPSG:3857. */
 export const MAX_MERCATOR_LATITUDE = 85;
 
-export interface MercatorPoint {
+interface MercatorPoint {
   x: number;
   y: number;
   /** Projected units per metre on the ground at this latitude. */

@@ -18,7 +18,7 @@ interface Identity {
   certificate: Buffer;
 }
 
-export interface AppStoreSigner {
+interface AppStoreSigner {
   /** Trusts this signer's root certificate. */
   config: AppStoreConfig;
   /** Signs a purchase of Plus in production, changed by `overrides`. */

@@ -7,7 +7,7 @@ export interface MockResponse {
   body: unknown;
 }
 
-export interface MockHttpServer {
+interface MockHttpServer {
   url: string;
   stop(): Promise<void>;
 }

@@ -6,7 +6,7 @@ import { METERS_PER_DEGREE, type Coordinate } from '../../src/core/geo/coordinat
 type Tags = Record<string, string>;
 
 /** One position is a node; more are a way, which is closed if it ends at its first position. */
-export interface OsmObject {
+interface OsmObject {
   tags: Tags;
   positions: Coordinate[];
 }

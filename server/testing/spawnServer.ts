@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { join } from 'node:path';
 import type { Environment } from '../config';
 
-export interface ServerProcess {
+interface ServerProcess {
   url: string;
   /** Everything written to stdout and stderr so far. */
   getOutput(): string;
