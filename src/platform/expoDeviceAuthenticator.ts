@@ -23,7 +23,7 @@ async function requestAuthentication(promptMessage: string): Promise<Authenticat
       return 'locked_out';
     case 'passcode_not_set':
     case 'not_enrolled':
-      // `no_passcode` opens the journal, and `not_enrolled` can also refer to biometrics alone.
+      // `no_passcode` lets the user turn the lock off, and `not_enrolled` can also refer to biometrics alone.
       return (await getEnrolledLevelAsync()) === SecurityLevel.NONE ? 'no_passcode' : 'failed';
     default:
       return 'failed';

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useReducer } from 'react';
-import { AppState, Keyboard, type AppStateStatus } from 'react-native';
+import { AppState, Keyboard } from 'react-native';
 import type { AuthenticationOutcome } from '../../core/lock/deviceAuthenticator';
 import { createLockState, reduceLockState, type AppVisibility } from '../../core/lock/lockState';
 import { useServices } from '../../services/ServicesContext';
@@ -13,7 +13,7 @@ interface AppLock {
   requestUnlock: () => void;
 }
 
-function toVisibility(status: AppStateStatus | null | undefined): AppVisibility {
+function toVisibility(status: string | null | undefined): AppVisibility {
   return status === 'background' || status === 'inactive' ? status : 'active';
 }
 
