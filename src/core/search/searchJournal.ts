@@ -19,7 +19,7 @@ type PageRequests = Partial<Record<SearchGroup, PageRequest>>;
 const FIRST_PAGES: PageRequests = {
   entries: { offset: 0, limit: 4 },
   places: { offset: 0, limit: 3 },
-  photos: { offset: 0, limit: 9 },
+  photos: { offset: 0, limit: 6 },
 };
 
 /** Searches the current journal in at most four statements, once queued rows are indexed. */

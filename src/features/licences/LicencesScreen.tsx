@@ -67,11 +67,9 @@ export function LicencesScreen(): ReactNode {
           title={selectedLibrary.name}
           onClose={() => setIsSheetVisible(false)}
         >
-          <View tabIndex={0}>
-            <Text variant="caption" color="text">
-              {selectedLibrary.text ?? `Published under the ${selectedLibrary.licence} licence.`}
-            </Text>
-          </View>
+          <Text variant="caption" color="text">
+            {selectedLibrary.text ?? `Published under the ${selectedLibrary.licence} licence.`}
+          </Text>
         </Sheet>
       )}
     </Screen>
