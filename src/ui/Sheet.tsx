@@ -2,15 +2,15 @@ import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { Overlay } from './Overlay';
 import { SHEET_ANIMATION_MS, SheetPanel, type SheetPanelProps } from './SheetPanel';
 
-/** True while the app is locked, so that no sheet can appear above the lock screen. */
+/** True while the app is locked, so that no sheet opens above the lock screen. */
 export const AreSheetsHiddenContext = createContext(false);
 
 /** A bottom sheet. `children` mount when it opens, so their state starts fresh each time. */
 export function Sheet(props: SheetPanelProps & { title: string }): ReactNode {
   const { isVisible, onClose, title } = props;
-  const areSheetsHidden = use(AreSheetsHiddenContext);
-  const [isMounted, setIsMounted] = useState(isVisible);
-  if (isVisible && !isMounted) setIsMounted(true);
+  const areSheetsDeferred = use(AreSheetsHiddenContext);
+  const [isMounted, setIsMounted] = useState(false);
+  if (isVisible && !isMounted && !areSheetsDeferred) setIsMounted(true);
 
   useEffect(() => {
     if (isVisible || !isMounted) return;
@@ -18,7 +18,7 @@ export function Sheet(props: SheetPanelProps & { title: string }): ReactNode {
     return () => clearTimeout(timer);
   }, [isVisible, isMounted]);
 
-  if (!isMounted || areSheetsHidden) return null;
+  if (!isMounted) return null;
   return (
     <Overlay label={title} onRequestClose={onClose}>
       <SheetPanel {...props} />

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useSettings } from '../../services/SettingsContext';
 import { useColors, useIsDarkTheme } from '../../ui/theme';
+import { LockableContent } from '../app-lock/LockableContent';
 
 const PUSHED_ROUTES = [
   'import/index',
@@ -19,8 +20,12 @@ const PAGE_SHEET_ROUTES = ['stop/[id]', 'place/[id]'];
 const FULL_SCREEN_ROUTES = ['composer', 'add-stop', 'move-pin'];
 
 /** An iOS page sheet starts below the status bar, so each screen measures its own insets. */
-function wrapInSafeArea({ children }: { children: ReactNode }): ReactElement {
-  return <SafeAreaProvider>{children}</SafeAreaProvider>;
+function wrapScreen({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <SafeAreaProvider>
+      <LockableContent>{children}</LockableContent>
+    </SafeAreaProvider>
+  );
 }
 
 export function RootStack(): ReactNode {
@@ -30,7 +35,7 @@ export function RootStack(): ReactNode {
 
   return (
     <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background } }}>
-      <Stack screenOptions={{ headerShown: false }} screenLayout={wrapInSafeArea}>
+      <Stack screenOptions={{ headerShown: false }} screenLayout={wrapScreen}>
         <Stack.Protected guard={isOnboarded}>
           <Stack.Screen name="(tabs)" />
           {PUSHED_ROUTES.map((name) => (

@@ -1,0 +1,18 @@
+import { spawnSync } from 'node:child_process';
+import { resolve } from 'node:path';
+
+const USAGE = `Usage: npm run screenshots -- <output_directory> [--grep <state>] [playwright options]
+Set SCREENSHOT_VARIANT to "compact" for 320 points or to "large-text" for the largest text size.`;
+
+const [outputDirectory, ...playwrightArguments] = process.argv.slice(2);
+if (outputDirectory === undefined) {
+  console.error(USAGE);
+  process.exit(2);
+}
+
+const { status } = spawnSync(
+  process.execPath,
+  [require.resolve('@playwright/test/cli'), 'test', 'states.spec', ...playwrightArguments],
+  { stdio: 'inherit', env: { ...process.env, SCREENSHOT_DIRECTORY: resolve(outputDirectory) } },
+);
+process.exit(status ?? 1);
