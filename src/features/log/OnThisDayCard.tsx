@@ -1,0 +1,72 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { listMemories, type Memory } from '../../core/log/onThisDay';
+import { useFormatter, useToday } from '../../services/LocaleContext';
+import { useDb } from '../../services/ServicesContext';
+import { useJournalQuery } from '../../services/useJournalQuery';
+import { IconBadge } from '../../ui/IconBadge';
+import { Section } from '../../ui/Section';
+import { Text } from '../../ui/Text';
+import { Touchable } from '../../ui/Touchable';
+import { Thumbnail } from '../entries/Thumbnail';
+
+const PICTURE_SIZE = 76;
+
+function MemoryRow({ memory, onPress }: { memory: Memory; onPress: () => void }): ReactNode {
+  const { formatCount } = useFormatter();
+  const { yearsAgo, placeName, locality, note, stopCount, thumbnailPath } = memory;
+  const context = [`${formatCount(yearsAgo, 'year')} ago`, locality !== placeName && locality];
+  return (
+    <Touchable onPress={onPress} style={styles.row}>
+      <View style={styles.labels}>
+        <Text variant="label" color="accent">
+          {context.filter(Boolean).join(' · ')}
+        </Text>
+        {placeName !== null && (
+          <Text variant="heading" numberOfLines={2}>
+            {placeName}
+          </Text>
+        )}
+        {note !== null && (
+          <Text variant="entry" numberOfLines={2}>
+            {note}
+          </Text>
+        )}
+        {note === null && stopCount > 1 && (
+          <Text variant="caption">and {formatCount(stopCount - 1, 'other stop')}</Text>
+        )}
+      </View>
+      {thumbnailPath === null ? (
+        <IconBadge icon={MapPin} size={44} />
+      ) : (
+        <Thumbnail path={thumbnailPath} style={styles.picture} />
+      )}
+    </Touchable>
+  );
+}
+
+/** This date in earlier years. It renders nothing when there is none. */
+export function OnThisDayCard({ onSelectDay }: { onSelectDay: (day: string) => void }): ReactNode {
+  const db = useDb();
+  const today = useToday();
+  const { data: memories = [] } = useJournalQuery({
+    queryKey: ['memories', today],
+    queryFn: () => listMemories(db, today),
+  });
+
+  if (memories.length === 0) return null;
+  return (
+    <Section title="On this day">
+      {memories.map((memory) => (
+        <MemoryRow key={memory.day} memory={memory} onPress={() => onSelectDay(memory.day)} />
+      ))}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { padding: 16, flexDirection: 'row', alignItems: 'center', gap: 14 },
+  labels: { flex: 1, gap: 2 },
+  picture: { width: PICTURE_SIZE, height: PICTURE_SIZE },
+});
