@@ -1,0 +1,45 @@
+import type { PreviewPage } from '../PreviewPage';
+import type { ScreenState } from '../screenState';
+
+/** Saves an entry through the composer and opens its first photo or its video. */
+async function openSavedMedia(app: PreviewPage, type: 'Photo' | 'Video') {
+  await app.open({ isPlusOwned: true, path: '/composer' });
+  await app.tap(type);
+  await app.tap('Choose from library');
+  await app.getControl(type === 'Photo' ? 'Remove photo 3' : 'Remove video').waitFor();
+  await app.page
+    .getByLabel('Caption')
+    .fill('Milo met the sea wind for the first time and had opinions.');
+  await app.tap('Save');
+  await app.page.getByLabel('Caption').waitFor({ state: 'detached' });
+  const entry = await app.page.evaluate(() =>
+    window.preview.db
+      .selectFrom('entries')
+      .select('id')
+      .where('text', 'is not', null)
+      .orderBy('at', 'desc')
+      .executeTakeFirstOrThrow(),
+  );
+  await app.navigate(`/viewer?entryId=${entry.id}`);
+  await app.getControl(`Delete ${type.toLowerCase()}`).waitFor();
+}
+
+export const states: ScreenState[] = [
+  { name: 'media-viewer-photo', setUp: (app) => openSavedMedia(app, 'Photo') },
+  {
+    name: 'media-viewer-next-photo',
+    async setUp(app) {
+      await openSavedMedia(app, 'Photo');
+      await app.tap('Next');
+    },
+  },
+  {
+    name: 'media-viewer-photo-zoomed',
+    async setUp(app) {
+      await openSavedMedia(app, 'Photo');
+      await app.page.mouse.dblclick(160, 360, { delay: 30 });
+      await app.getControl('Delete photo').waitFor({ state: 'detached' });
+    },
+  },
+  { name: 'media-viewer-video', setUp: (app) => openSavedMedia(app, 'Video') },
+];
