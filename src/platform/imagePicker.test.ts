@@ -1,0 +1,86 @@
+import { Platform } from 'react-native';
+import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
+import { createImagePicker } from './imagePicker';
+
+jest.mock('react-native-image-picker', () => ({
+  launchCamera: jest.fn(),
+  launchImageLibrary: jest.fn(),
+}));
+
+const PHOTO_ASSET = Platform.select({
+  ios: {
+    uri: 'file:///var/mobile/tmp/5D1A.jpg',
+    type: 'image/jpg',
+    fileName: '5D1A.jpg',
+    fileSize: 2048,
+  },
+  default: {
+    uri: 'file:///data/user/0/app/cache/rn_image_picker_lib_temp_1.jpg',
+    type: 'image/jpeg',
+    originalPath: '/sdcard/1.jpg',
+  },
+});
+const VIDEO_ASSET = Platform.select({
+  ios: { uri: 'file:///var/mobile/tmp/trim.MOV', type: 'video/quicktime', duration: 12.48 },
+  default: {
+    uri: 'file:///data/user/0/app/cache/rn_image_picker_lib_temp_2.mp4',
+    type: 'video/mp4',
+    duration: 12,
+  },
+});
+const picker = createImagePicker();
+const takePhoto = () => picker.pickPhotos({ source: 'camera', maxCount: 1 });
+const recordVideo = () => picker.pickVideo({ source: 'camera', maxDurationSeconds: 300 });
+
+test('returns each photo chosen from the library', async () => {
+  jest.mocked(launchImageLibrary).mockResolvedValue({ assets: [PHOTO_ASSET, PHOTO_ASSET] });
+  const photo = { uri: PHOTO_ASSET.uri, mimeType: PHOTO_ASSET.type, durationSeconds: null };
+
+  expect(await picker.pickPhotos({ source: 'library', maxCount: 5 })).toEqual({
+    status: 'picked',
+    media: [photo, photo],
+  });
+  expect(launchImageLibrary).toHaveBeenLastCalledWith({ mediaType: 'photo', selectionLimit: 5 });
+});
+
+test('returns a recorded video with its duration', async () => {
+  jest.mocked(launchCamera).mockResolvedValue({ assets: [VIDEO_ASSET] });
+
+  expect(await recordVideo()).toMatchObject({
+    media: [{ uri: VIDEO_ASSET.uri, durationSeconds: VIDEO_ASSET.duration }],
+  });
+  expect(launchCamera).toHaveBeenLastCalledWith(
+    expect.objectContaining({ mediaType: 'video', durationLimit: 300 }),
+  );
+});
+
+test('treats a duration of 0 and a missing type as unknown', async () => {
+  jest.mocked(launchCamera).mockResolvedValue({ assets: [{ uri: VIDEO_ASSET.uri, duration: 0 }] });
+
+  expect(await recordVideo()).toMatchObject({ media: [{ mimeType: null, durationSeconds: null }] });
+});
+
+test.each([
+  [{ didCancel: true }, 'cancelled'],
+  [{ assets: [] }, 'cancelled'],
+  [{ errorCode: 'permission' as const }, 'permission_denied'],
+  [{ errorCode: 'camera_unavailable' as const }, 'camera_unavailable'],
+])('maps the response %j to %s', async (response, status) => {
+  jest.mocked(launchCamera).mockResolvedValue(response);
+
+  expect(await takePhoto()).toEqual({ status });
+});
+
+test('rejects on any other error without quoting its message', async () => {
+  jest
+    .mocked(launchCamera)
+    .mockResolvedValue({ errorCode: 'others', errorMessage: '/sdcard/Home.jpg' });
+
+  await expect(takePhoto()).rejects.toThrow(/^The image picker failed with errorCode others\.$/);
+});
+
+test('rejects an asset without a uri', async () => {
+  jest.mocked(launchCamera).mockResolvedValue({ assets: [{}] });
+
+  await expect(takePhoto()).rejects.toThrow('without a uri');
+});
