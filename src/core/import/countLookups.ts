@@ -5,14 +5,11 @@ import {
   RADIANS_PER_DEGREE,
   type Coordinate,
 } from '../geo/coordinate';
+import { getReuseRadiusMeters } from '../places/findOrCreatePlace';
 import type { Checkpoint } from './checkpoint';
 
 const CELL_METERS = 200;
 const PLACE_PAGE_SIZE = 500;
-
-function getReuseRadiusMeters(nameState: string): number {
-  return nameState === 'user' ? 50 : 30;
-}
 
 interface KnownPlace {
   coordinate: Coordinate;

@@ -23,7 +23,8 @@ export function appendVisit(timeline: HistoryVisit[], visit: HistoryVisit): void
     return;
   }
   const isOverlapping = last.endMs > visit.startMs;
-  const isRepeat = hasEqualCoordinate(last, visit) && (isOverlapping || last.endMs === visit.endMs);
+  const hasEqualTimes = last.startMs === visit.startMs && last.endMs === visit.endMs;
+  const isRepeat = hasEqualCoordinate(last, visit) && (isOverlapping || hasEqualTimes);
   if (isRepeat && last.rank === visit.rank) {
     last.endMs = Math.max(last.endMs, visit.endMs);
     last.name ??= visit.name;

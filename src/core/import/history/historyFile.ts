@@ -12,6 +12,7 @@ export const MAX_VISITS_PER_FILE = 250_000;
 
 export type RefusalCause =
   | 'unknown_format'
+  | 'empty_file'
   | 'takeout_without_history'
   | 'archive'
   | 'unknown_encoding'

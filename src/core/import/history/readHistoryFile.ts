@@ -90,6 +90,6 @@ export async function readHistoryFile(
       await onChunk(chunk.length);
     }
   }
-  if (parser === null) throw new FileRefusedError('unknown_format');
+  if (parser === null) throw new FileRefusedError('empty_file');
   return parser.end();
 }

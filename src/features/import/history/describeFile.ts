@@ -18,6 +18,7 @@ const FORMAT_NAMES: Record<HistoryFormat, string> = {
 function describeRefusal(formatter: Formatter, cause: RefusalCause): string {
   const descriptions: Record<RefusalCause, string> = {
     unknown_format: 'This is not a Google Timeline or GPX file.',
+    empty_file: 'The file is empty. Export it again.',
     takeout_without_history:
       'This Takeout file does not hold your history. Google keeps Timeline on your phone, so export it from there.',
     archive: 'This is a compressed archive. Unpack it, then choose the files inside.',
@@ -37,7 +38,7 @@ export function describeFile(formatter: Formatter, file: FileReport): string {
   if (file.outcome === 'unsupported') return describeRefusal(formatter, file.cause);
   if (file.outcome === 'complete') return FORMAT_NAMES[file.format];
   if (file.outcome === 'partial') {
-    return 'It ends early or is damaged. Only the part before that can be imported, so export it again if you can.';
+    return 'It ends early or is damaged. Nothing after that point can be read, so export it again if you can.';
   }
   if (file.bookmarkCount > 0) return 'It holds saved places, but no track or visits.';
   return 'It has no location with a date and time.';

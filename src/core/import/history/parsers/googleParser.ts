@@ -6,6 +6,7 @@ import {
 } from '../historyFile';
 import { readLocation, readRawSignal, readSegment, readTimelineObject } from './googleRecords';
 import { JsonRecordStream } from './JsonRecordStream';
+import { createNonFiniteFilter } from './nonFiniteFilter';
 
 interface RecordArray {
   format: HistoryFormat;
@@ -30,6 +31,7 @@ export function createGoogleParser(sink: RecordSink): HistoryParser {
   let hasTakeoutMetadata = false;
   let hasSyntaxError = false;
 
+  const replaceNonFinite = createNonFiniteFilter();
   const stream = new JsonRecordStream({
     onRootKey(key) {
       format ??= RECORD_ARRAYS.get(key)?.format ?? null;
@@ -46,7 +48,7 @@ export function createGoogleParser(sink: RecordSink): HistoryParser {
   return {
     write(text) {
       try {
-        stream.write(text);
+        stream.write(replaceNonFinite(text));
         return true;
       } catch (error) {
         if (error instanceof FileRefusedError && format !== null) throw error;

@@ -1,0 +1,132 @@
+import { sql } from 'kysely';
+import type { NodeJournal } from '../../dev/node/nodeJournal';
+import type { Db } from '../../src/core/database/database';
+import { createJournalDatabase } from '../../src/core/database/journalDatabase';
+import type { SqliteEngine } from '../../src/core/database/sqliteEngine';
+import { listImportJobs } from '../../src/core/import/importJobs';
+import { recoverImports } from '../../src/core/import/recoverImports';
+import { STAGING_DIRECTORY } from '../../src/core/import/stagingDirectory';
+import { undoImport } from '../../src/core/import/undoImport';
+import { insertEntryRow, insertPointRow, insertStopRow } from '../support/factories';
+import {
+  createPlusJournal,
+  dumpJournal,
+  importFiles,
+  listPointRows,
+  listStopSummaries,
+  readHistoryFixture,
+} from '../support/historyImport';
+
+const FILES = ['records.json', 'android.json'].map(readHistoryFixture);
+
+/** `once` is a transient error. `persistent` also fails every later step, like a kill. */
+type FaultMode = 'once' | 'persistent';
+
+/** Runs `operation` with its file or database step number `stepIndex` failing. */
+async function runWithFault(
+  journal: NodeJournal,
+  stepIndex: number,
+  mode: FaultMode,
+  operation: (faultyJournal: NodeJournal) => Promise<unknown>,
+) {
+  let stepCount = 0;
+  const connectionClosers: (() => Promise<void>)[] = [];
+
+  function addFault<Parameters extends unknown[], Result>(
+    step: (...parameters: Parameters) => Promise<Result>,
+  ) {
+    return async (...parameters: Parameters) => {
+      const index = stepCount++;
+      if (index === stepIndex || (mode === 'persistent' && index > stepIndex))
+        throw new Error('Injected fault.');
+      return step(...parameters);
+    };
+  }
+
+  const sqlite: SqliteEngine = {
+    open: addFault(async (path: string) => {
+      const connection = await journal.sqlite.open(path);
+      connectionClosers.push(connection.close);
+      return { execute: addFault(connection.execute), close: addFault(connection.close) };
+    }),
+  };
+  const fileStore = {
+    ...journal.fileStore,
+    delete: addFault(journal.fileStore.delete),
+    openReader: addFault(async (uri: string) => {
+      const reader = await journal.fileStore.openReader(uri);
+      connectionClosers.push(reader.close);
+      return { ...reader, read: addFault(reader.read), close: addFault(reader.close) };
+    }),
+  };
+
+  const { db } = createJournalDatabase(sqlite);
+  await operation({ ...journal, db, sqlite, fileStore }).catch(() => undefined);
+  for (const close of connectionClosers) await close();
+  return { wasFaultReached: stepCount > stepIndex };
+}
+
+async function createJournalWithContent() {
+  const journal = await createPlusJournal();
+  const stop = await insertStopRow(journal.db);
+  await insertEntryRow(journal.db, { stop_id: stop.id });
+  await insertPointRow(journal.db);
+  return journal;
+}
+
+async function undoAllImports(db: Db) {
+  for (const job of await listImportJobs(db)) await undoImport(db, job.id);
+}
+
+async function readContent(db: Db) {
+  const points = (await listPointRows(db)).map(({ import_job_id: _jobId, ...point }) => point);
+  return { stops: await listStopSummaries(db), points };
+}
+
+describe.each<FaultMode>(['once', 'persistent'])('with a step that fails %s', (mode) => {
+  test('an import leaves a whole journal that a second import completes', async () => {
+    const journal = await createJournalWithContent();
+    const { db } = journal;
+    const initialRows = await dumpJournal(db);
+    await importFiles(journal, FILES);
+    const expectedContent = await readContent(db);
+    await undoAllImports(db);
+
+    let stepIndex = 0;
+    for (let wasFaultReached = true; wasFaultReached; stepIndex += 1) {
+      ({ wasFaultReached } = await runWithFault(journal, stepIndex, mode, (faulty) =>
+        importFiles(faulty, FILES),
+      ));
+      await recoverImports(journal);
+
+      expect((await sql`pragma integrity_check`.execute(db)).rows).toEqual([
+        { integrity_check: 'ok' },
+      ]);
+      expect(await journal.fileStore.exists(STAGING_DIRECTORY)).toBe(false);
+      await importFiles(journal, FILES);
+      expect(await readContent(db)).toEqual(expectedContent);
+      await undoAllImports(db);
+      expect(await dumpJournal(db)).toEqual(initialRows);
+    }
+    expect(stepIndex).toBeGreaterThan(50);
+  });
+
+  test('an undo has either not begun or is completed by recovery', async () => {
+    const journal = await createJournalWithContent();
+    const initialRows = await dumpJournal(journal.db);
+
+    let stepIndex = 0;
+    for (let wasFaultReached = true; wasFaultReached; stepIndex += 1) {
+      await importFiles(journal, FILES);
+      const importedRows = await dumpJournal(journal.db);
+
+      ({ wasFaultReached } = await runWithFault(journal, stepIndex, mode, ({ db }) =>
+        undoAllImports(db),
+      ));
+      await recoverImports(journal);
+
+      expect([initialRows, importedRows]).toContainEqual(await dumpJournal(journal.db));
+    }
+    expect(stepIndex).toBeGreaterThan(15);
+  });
+});
