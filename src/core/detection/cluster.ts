@@ -104,6 +104,15 @@ export function getDistanceAfterStayMeters(
   return getDistanceMeters(toCoordinate(cluster, centroid), coordinate);
 }
 
+/** Whether the cluster is known to be a stay without counting the gap after it. */
+export function hasStayed(cluster: Cluster): boolean {
+  return (
+    cluster.visitArrivalMs !== null ||
+    cluster.userPresenceMs !== null ||
+    cluster.lastMs - cluster.firstMs >= cluster.minDurationMs
+  );
+}
+
 export function getLastCell(cluster: Cluster): Cell {
   const cell = cluster.cells[cluster.lastCellIndex];
   if (cell === undefined) throw new Error(`lastCellIndex ${cluster.lastCellIndex} has no cell.`);

@@ -1,8 +1,8 @@
 import { getDistanceMeters } from '../geo/coordinate';
 import { HOUR_MS, MINUTE_MS } from '../time/durations';
-import { getLastCell, toCoordinate, type Cluster } from './cluster';
+import { getLastCell, hasStayed, toCoordinate, type Cluster } from './cluster';
 import type { LocationPoint } from './observation';
-import { estimateTravelMs, getWalkingMs, MAX_LOCAL_TRIP_METERS } from './travelTime';
+import { estimateTravelMs, getWalkingMs, isWalk, MAX_LOCAL_TRIP_METERS } from './travelTime';
 
 /** The walk to the edge of the exit region plus the time that the OS takes to report it. */
 export const REGION_EXIT_DELAY_MS = 5 * MINUTE_MS;
@@ -10,9 +10,6 @@ export const REGION_EXIT_DELAY_MS = 5 * MINUTE_MS;
 const MIN_STAY_BEFORE_LONG_TRIP_MS = HOUR_MS;
 /** An inaccurate point that is longer before the next accurate one is noise during the stay. */
 const MAX_UNDERGROUND_TRIP_MS = 30 * MINUTE_MS;
-/** A gap that a walk fills to within these factors is a walk. */
-const SLOW_WALK_FACTOR = 1.3;
-const FAST_WALK_FACTOR = 0.75;
 
 function getLastPositionDistanceMeters(cluster: Cluster, point: LocationPoint): number {
   return getDistanceMeters(toCoordinate(cluster, getLastCell(cluster)), point);
@@ -22,19 +19,12 @@ function getLastPositionDistanceMeters(cluster: Cluster, point: LocationPoint): 
 function subtractTravelTime(cluster: Cluster, arrivalMs: number, distanceMeters: number): number {
   const { lastMs } = cluster;
   const departureMs = Math.max(lastMs, arrivalMs - estimateTravelMs(distanceMeters));
-  const hasStayed =
-    cluster.visitArrivalMs !== null ||
-    cluster.userPresenceMs !== null ||
-    lastMs - cluster.firstMs >= cluster.minDurationMs;
-  if (hasStayed) return departureMs;
+  if (hasStayed(cluster)) return departureMs;
 
   if (distanceMeters > MAX_LOCAL_TRIP_METERS) {
     return departureMs - lastMs >= MIN_STAY_BEFORE_LONG_TRIP_MS ? departureMs : lastMs;
   }
-  const gapMs = arrivalMs - lastMs;
-  const walkingMs = getWalkingMs(distanceMeters);
-  const isWalk = gapMs >= walkingMs * FAST_WALK_FACTOR && gapMs <= walkingMs * SLOW_WALK_FACTOR;
-  return isWalk ? lastMs : departureMs;
+  return isWalk(distanceMeters, arrivalMs - lastMs) ? lastMs : departureMs;
 }
 
 /** Returns when the device left its latest position in `cluster`, given the next point. */

@@ -6,6 +6,7 @@ import {
   extendStay,
   getCentroidDistanceMeters,
   getDistanceAfterStayMeters,
+  hasStayed,
   mergeClusters,
   refinesLastPosition,
   toCoordinate,
@@ -23,6 +24,7 @@ import {
   STOP_RADIUS_METERS,
   STOP_TIMEOUT_MS,
 } from './thresholds';
+import { isWalk } from './travelTime';
 
 const LONG_SILENCE_MS = 30 * MINUTE_MS;
 /** A shorter cluster beside the previous stop is the walk away from it, and not a return. */
@@ -133,6 +135,15 @@ export function confirmExit(state: DetectorState): void {
   clearExit(state);
 }
 
+/** Whether `point` is the far end of a walk out and back, which resembles an outlier. */
+function isTurningPoint(cluster: Cluster, point: LocationPoint, next: LocationPoint): boolean {
+  return (
+    !hasStayed(cluster) &&
+    isWalk(getCentroidDistanceMeters(cluster, point), point.recordedAtMs - cluster.lastMs) &&
+    isWalk(getDistanceMeters(point, next), next.recordedAtMs - point.recordedAtMs)
+  );
+}
+
 /** Decides by the evidence that follows it whether the unconfirmed exit was an outlier. */
 export function resolveExit(state: DetectorState, next: LocationPoint): void {
   const { cluster, unconfirmedExit } = state;
@@ -141,7 +152,8 @@ export function resolveExit(state: DetectorState, next: LocationPoint): void {
   const isOutlier =
     distanceMeters <= EXIT_RADIUS_METERS &&
     distanceMeters < getDistanceMeters(unconfirmedExit, next) &&
-    cluster.exit === null;
+    cluster.exit === null &&
+    !isTurningPoint(cluster, unconfirmedExit, next);
   if (isOutlier) clearExit(state);
   else confirmExit(state);
 }

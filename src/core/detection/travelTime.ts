@@ -3,6 +3,8 @@ import { MINUTE_MS, SECOND_MS } from '../time/durations';
 const WALKING_METERS_PER_SECOND = 1.3;
 const VEHICLE_METERS_PER_SECOND = 10;
 const FLIGHT_METERS_PER_SECOND = 150;
+const SLOW_WALK_FACTOR = 1.3;
+const FAST_WALK_FACTOR = 0.75;
 /** The walk to a vehicle. */
 const ACCESS_WALK_METERS = 50;
 const LONG_TRIP_OVERHEAD_MS = 15 * MINUTE_MS;
@@ -17,6 +19,12 @@ function getTravelMs(distanceMeters: number, metersPerSecond: number): number {
 
 export function getWalkingMs(distanceMeters: number): number {
   return getTravelMs(distanceMeters, WALKING_METERS_PER_SECOND);
+}
+
+/** Whether a steady walk of `distanceMeters` fills `gapMs`, leaving no time for a stop. */
+export function isWalk(distanceMeters: number, gapMs: number): boolean {
+  const walkingMs = getWalkingMs(distanceMeters);
+  return gapMs >= walkingMs * FAST_WALK_FACTOR && gapMs <= walkingMs * SLOW_WALK_FACTOR;
 }
 
 /** Estimates the duration of a trip of which only the two ends were recorded. */

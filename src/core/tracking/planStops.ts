@@ -45,8 +45,13 @@ function isClaimedBy(detected: DetectedStop, reserved: ReservedInterval): boolea
   if (reserved.coordinate && !isAtSamePosition(reserved.coordinate, detected.coordinate)) {
     return false;
   }
-  const minOverlapMs = Math.min(MIN_STOP_DURATION_MS, reserved.endMs - reserved.startMs);
-  return getOverlapMs(toInterval(detected), reserved) >= minOverlapMs;
+  const interval = toInterval(detected);
+  const minOverlapMs = Math.min(
+    MIN_STOP_DURATION_MS,
+    reserved.endMs - reserved.startMs,
+    interval.endMs - interval.startMs,
+  );
+  return getOverlapMs(interval, reserved) >= minOverlapMs;
 }
 
 /** Returns the parts of `detected` outside `reservedIntervals`, which are sorted by start. */

@@ -35,7 +35,7 @@ export const states: ScreenState[] = [
     name: 'onboarding-location-denied',
     async setUp(app) {
       await openLocationRequest(app);
-      await app.page.evaluate(() => window.preview.permissions.setPromptAnswer('denied'));
+      await app.page.evaluate(() => window.preview.services.permissions.setPromptAnswer('denied'));
       await app.tap('Allow location');
       await app.waitForText('Location is off');
     },

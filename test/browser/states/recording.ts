@@ -4,7 +4,7 @@ import type { ScreenState } from '../screenState';
 
 function setPermission(app: PreviewPage, changes: Partial<LocationPermission>) {
   return app.page.evaluate(
-    (permission) => window.preview.permissions.setLocationPermission(permission),
+    (permission) => window.preview.services.permissions.setLocationPermission(permission),
     changes,
   );
 }
