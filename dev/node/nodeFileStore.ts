@@ -1,4 +1,4 @@
-import { constants, existsSync } from 'node:fs';
+import { constants, existsSync, statSync } from 'node:fs';
 import fs from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
@@ -14,6 +14,15 @@ async function getTreeSizeBytes(absolutePath: string): Promise<number> {
     sizeBytes += await getTreeSizeBytes(join(absolutePath, name));
   }
   return sizeBytes;
+}
+
+/** `fs.rm` starts on every child at once, which blocks the thread for a large media directory. */
+async function deleteTree(absolutePath: string): Promise<void> {
+  if (statSync(absolutePath, { throwIfNoEntry: false })?.isDirectory()) {
+    const names = await fs.readdir(absolutePath).catch(() => []);
+    for (const name of names) await deleteTree(join(absolutePath, name));
+  }
+  await fs.rm(absolutePath, { recursive: true, force: true });
 }
 
 export function createNodeFileStore(rootDirectory: string): FakeFileStore {
@@ -66,8 +75,8 @@ export function createNodeFileStore(rootDirectory: string): FakeFileStore {
       if (existsSync(destination)) throw new Error(`destinationPath ${destinationPath} exists.`);
       await fs.rename(resolvePath(sourcePath), destination);
     },
-    delete: (path) => fs.rm(resolvePath(path), { recursive: true, force: true }),
+    delete: (path) => deleteTree(resolvePath(path)),
     deleteTemporaryUri: (uri) => fs.rm(fileURLToPath(uri), { force: true }),
-    clearCaches: () => fs.rm(resolvePath(CACHE_DIRECTORY), { recursive: true, force: true }),
+    clearCaches: () => deleteTree(resolvePath(CACHE_DIRECTORY)),
   };
 }

@@ -62,3 +62,11 @@ test('an Android document that would not fit twice is not copied', async () => {
 
   expect(result).toEqual({ status: 'insufficient_storage', missingBytes: 550_000_000 });
 });
+
+test('the picked copy is deleted as soon as it has been read', async () => {
+  const { target, document } = await pickBackup();
+
+  await createRestoreSession(target, document).prepare(null, {});
+
+  expect(await target.fileStore.getSizeBytes('cache')).toBe(0);
+});

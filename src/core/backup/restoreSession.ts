@@ -34,20 +34,34 @@ export function createRestoreSession(
   let file: OpenBackupFile | null = null;
   let prepared: PreparedRestore | null = null;
 
+  /** Maintenance deletes whatever remains after a failure. */
+  async function closeFile(): Promise<void> {
+    await file?.close().catch(() => undefined);
+    file = null;
+  }
+
+  async function prepareFile(
+    password: string | null,
+    options: JobOptions<RestorePhase>,
+  ): Promise<PrepareRestoreResult> {
+    const opened = file ?? (await openBackupFile(services, document));
+    if (opened.status !== 'open') return opened;
+    file = opened;
+
+    let isPasswordNeeded = false;
+    try {
+      const result = await prepareRestore(services, { ...options, archiveUri: file.uri, password });
+      isPasswordNeeded = ['password_required', 'wrong_password'].includes(result.status);
+      if (result.status === 'prepared') prepared = result;
+      return result;
+    } finally {
+      // The copy can be gigabytes, and only another password attempt reads it again.
+      if (!isPasswordNeeded) await closeFile();
+    }
+  }
+
   return {
-    prepare: (password, options) =>
-      enqueue(async () => {
-        const opened = file ?? (await openBackupFile(services, document));
-        if (opened.status !== 'open') return opened;
-        file = opened;
-        const result = await prepareRestore(services, {
-          ...options,
-          archiveUri: file.uri,
-          password,
-        });
-        if (result.status === 'prepared') prepared = result;
-        return result;
-      }),
+    prepare: (password, options) => enqueue(() => prepareFile(password, options)),
     commit: () =>
       enqueue(async () => {
         const restore = prepared;
@@ -57,12 +71,8 @@ export function createRestoreSession(
       }),
     close: () =>
       enqueue(async () => {
-        // Maintenance deletes whatever remains after a failure.
-        await Promise.allSettled([
-          file?.close(),
-          prepared && discardRestore(services.fileStore, prepared),
-        ]);
-        file = null;
+        await closeFile();
+        if (prepared) await discardRestore(services.fileStore, prepared).catch(() => undefined);
         prepared = null;
       }),
   };
