@@ -1,19 +1,9 @@
 import { defineConfig } from '@playwright/test';
-import { existsSync } from 'node:fs';
 import { availableParallelism, tmpdir } from 'node:os';
-import { delimiter, join } from 'node:path';
+import { join } from 'node:path';
+import { findChromium } from './dev/scripts/findChromium';
 
 const PREVIEW_PORT = 8199;
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
-
-function findChromium(): string {
-  const candidates = (process.env.PATH ?? '')
-    .split(delimiter)
-    .flatMap((directory) => CHROMIUM_COMMANDS.map((command) => join(directory, command)));
-  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
-  if (!executablePath) throw new Error('Chromium is not on PATH. Install it or set CHROMIUM_PATH.');
-  return executablePath;
-}
 
 /** `PREVIEW_URL` selects a preview that is already running. */
 const baseURL = process.env.PREVIEW_URL ?? `http://localhost:${PREVIEW_PORT}`;
