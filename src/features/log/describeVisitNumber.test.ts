@@ -1,0 +1,11 @@
+import { describeVisitNumber } from './describeVisitNumber';
+
+test.each([
+  [1, 'your first visit'],
+  [2, 'your 2nd visit'],
+  [12, 'your 12th visit'],
+  [23, 'your 23rd visit'],
+  [111, 'your 111th visit'],
+])('visit %d reads "%s"', (visitCount, expected) => {
+  expect(describeVisitNumber(visitCount)).toBe(expected);
+});
