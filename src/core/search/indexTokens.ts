@@ -5,10 +5,8 @@ import { listSearchableWords, tokenizeText } from './tokenizeText';
  * join. They start with a section sign, which `tokenizeText` never returns.
  */
 
-/** Marks the entries that the Entries group lists without a query: all but uncaptioned photos. */
-export const LISTED_ENTRY_TOKEN = '§e';
-/** Marks every photo. */
-export const PHOTO_TOKEN = '§p';
+/** In every row of the entry and photo indexes, for a search that has only a range of days. */
+export const ANY_ROW_TOKEN = '§a';
 /** Stands between two fields, so that a phrase does not match across them. */
 const FIELD_SEPARATOR = ' § ';
 

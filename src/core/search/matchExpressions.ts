@@ -1,10 +1,4 @@
-import {
-  LISTED_ENTRY_TOKEN,
-  PHOTO_TOKEN,
-  toCountryToken,
-  toLabelToken,
-  toTagToken,
-} from './indexTokens';
+import { ANY_ROW_TOKEN, toCountryToken, toLabelToken, toTagToken } from './indexTokens';
 import type { SearchFilters, SearchTerm } from './searchQuery';
 
 /** Builds FTS5 MATCH expressions. Tokens hold no ASCII punctuation, and each is a quoted string. */
@@ -24,22 +18,23 @@ function listFilterPhrases({ tag, countryCode }: SearchFilters): string[] {
   return phrases;
 }
 
-export function toEntryMatch(terms: SearchTerm[], filters: SearchFilters): string {
-  const phrases = terms.length > 0 ? terms.map(toPrefixPhrase) : [quote(LISTED_ENTRY_TOKEN)];
-  return [...phrases, ...listFilterPhrases(filters)].join(' AND ');
-}
-
-/** Returns an empty string when nothing restricts the places. */
-export function toPlaceMatch(terms: SearchTerm[], filters: SearchFilters): string {
+/** Returns an empty string when there is neither a term nor a tag or country. */
+export function toTextMatch(terms: SearchTerm[], filters: SearchFilters): string {
   return [...terms.map(toPrefixPhrase), ...listFilterPhrases(filters)].join(' AND ');
 }
 
-/** "hot dog" matches that label, and "dog beach" matches a photo with both labels. */
+export function toEntryMatch(terms: SearchTerm[], filters: SearchFilters): string {
+  return toTextMatch(terms, filters) || quote(ANY_ROW_TOKEN);
+}
+
+/** Each term is a whole label or begins a word of a tag. "hot dog" also matches as one label. */
 export function toPhotoMatch(terms: SearchTerm[], filters: SearchFilters): string {
-  const alternatives = new Set([
-    quote(toLabelToken(terms.flat())),
-    terms.map((term) => quote(toLabelToken(term))).join(' AND '),
-  ]);
-  const labelPhrase = terms.length > 0 ? `(${[...alternatives].join(' OR ')})` : quote(PHOTO_TOKEN);
-  return [labelPhrase, ...listFilterPhrases(filters)].join(' AND ');
+  if (terms.length === 0) return toEntryMatch(terms, filters);
+
+  const everyTerm = terms
+    .map((term) => `(${quote(toLabelToken(term))} OR ${toPrefixPhrase(term)})`)
+    .join(' AND ');
+  const textPhrase =
+    terms.length === 1 ? everyTerm : `(${quote(toLabelToken(terms.flat()))} OR (${everyTerm}))`;
+  return [textPhrase, ...listFilterPhrases(filters)].join(' AND ');
 }

@@ -98,7 +98,7 @@ export async function searchEntries(
   }));
 }
 
-/** Finds photos by whole labels. */
+/** Finds photos by whole labels and by their tags. */
 export async function searchPhotos(
   db: Db,
   terms: SearchTerm[],

@@ -142,14 +142,13 @@ async function createReferenceSearch(db: Db) {
         (countryCode === null ||
           stops.find(({ id }) => id === entry.stopId)?.countryCode === countryCode),
     );
-    const matchingEntries = filteredEntries.filter((entry) =>
-      text === '' ? entry.text !== null : [entry.text, ...entry.tags].includes(text),
+    const matchingEntries = filteredEntries.filter(
+      (entry) => entry.text !== null && ['', entry.text, ...entry.tags].includes(text),
     );
-    const matchingPhotos = filteredEntries.filter(({ id, type }) =>
-      text === ''
-        ? type === 'photo'
-        : labels.some((row) => row.entry_id === id && row.label === text),
-    );
+    const matchingPhotos = filteredEntries.filter(({ id, type, tags }) => {
+      const photoLabels = labels.filter((row) => row.entry_id === id).map((row) => row.label);
+      return type === 'photo' && ['', ...photoLabels, ...tags].includes(text);
+    });
     const matchingStops = stops.filter(
       (stop) =>
         tag === null &&

@@ -74,7 +74,7 @@ describe('text', () => {
     ['"', 'She said "yes"'],
     ['%', '100% worth it'],
     ['*', 'Anything'],
-    ['§e', 'Anything'],
+    ['§a', 'Window'],
     ['', 'Anything'],
   ])('the query %s does not find %s', async (query, text) => {
     await insertEntryRow(db, { text });
@@ -148,6 +148,12 @@ describe('labels', () => {
   ])('the query "%s" finds the photos %j', async (query, expectedIds) => {
     expect(await findPhotoIds(query)).toEqual(expectedIds);
   });
+});
+
+test('a tagged photo without a caption is found under Photos only', async () => {
+  await insertEntryRow(db, { id: 'photo', type: 'photo', tags: ['lunch'] });
+
+  expect([await findPhotoIds('lun'), await findEntryTexts('lun')]).toEqual([['photo'], []]);
 });
 
 describe('order and paging', () => {

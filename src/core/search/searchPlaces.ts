@@ -3,7 +3,7 @@ import type { Db } from '../database/database';
 import type { PlaceTable } from '../database/tables/stops';
 import { getDisplayName } from '../places/displayName';
 import { getDaySearchWindow, type DayRange } from '../time/days';
-import { toPlaceMatch } from './matchExpressions';
+import { toTextMatch } from './matchExpressions';
 import {
   EMPTY_PAGE,
   limitMatches,
@@ -69,7 +69,7 @@ function selectPlaceIdsNewestFirst(
   filters: SearchFilters,
 ): RawBuilder<unknown> {
   const { dayRange } = filters;
-  const match = toPlaceMatch(terms, filters);
+  const match = toTextMatch(terms, filters);
   // The index is ordered by the last visit overall, which can be outside a range of days.
   if (dayRange === null) return sql`${selectMatchingPlaces(match)} order by fts.rowid desc`;
   return terms.length > 0

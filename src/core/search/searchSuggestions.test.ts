@@ -33,6 +33,14 @@ test('labels are ordered by use, each with a photo that has it', async () => {
   ]);
 });
 
+test('a label is not suggested when another covers all its photos', async () => {
+  const { db } = createTestJournal();
+  await insertEntryRow(db, { type: 'photo', labels: ['dog', 'puppy'] });
+  await insertEntryRow(db, { type: 'photo', labels: ['dog'] });
+
+  expect((await loadSearchSuggestions(db)).labels).toMatchObject([{ label: 'dog' }]);
+});
+
 test('a place without a country adds no country', async () => {
   const { db } = createTestJournal();
   await insertStopRow(db, { arrivedAtMs: 0, place: { country_code: null } });

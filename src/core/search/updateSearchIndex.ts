@@ -3,8 +3,7 @@ import { yieldToEventLoop } from '../async/yieldToEventLoop';
 import type { Db } from '../database/database';
 import type { EntryTable } from '../database/tables/entries';
 import {
-  LISTED_ENTRY_TOKEN,
-  PHOTO_TOKEN,
+  ANY_ROW_TOKEN,
   toCountryToken,
   toLabelToken,
   toTagToken,
@@ -35,31 +34,22 @@ function listCountryTokens(countryCode: string | null): string[] {
   return countryCode === null ? [] : [toCountryToken(countryCode)];
 }
 
-function toEntryTokens(entry: QueuedEntry): {
-  entryTokens: string | null;
-  photoTokens: string | null;
-} {
-  const tags = JSON.parse(entry.tags_json) as string[];
-  const labels = JSON.parse(entry.labels_json) as string[];
-  const filterTokens = [...tags.map(toTagToken), ...listCountryTokens(entry.country_code)];
-  const isPhoto = entry.type === 'photo';
-  const isListed = !isPhoto || entry.text !== null;
-  const textTokens = toTextTokens([
-    entry.text,
-    entry.type === 'file' ? entry.file_name : null,
-    ...tags,
-  ]);
-  const labelTokens = labels.map((label) =>
+function listFilterTokens(entry: QueuedEntry, tags: string[]): string[] {
+  return [ANY_ROW_TOKEN, ...tags.map(toTagToken), ...listCountryTokens(entry.country_code)];
+}
+
+function toEntryTokens(entry: QueuedEntry, tags: string[]): string {
+  const fileName = entry.type === 'file' ? entry.file_name : null;
+  return [toTextTokens([entry.text, fileName, ...tags]), ...listFilterTokens(entry, tags)].join(
+    ' ',
+  );
+}
+
+function toPhotoTokens(entry: QueuedEntry, tags: string[]): string {
+  const labelTokens = (JSON.parse(entry.labels_json) as string[]).map((label) =>
     toLabelToken(tokenizeText(label).map(({ word }) => word)),
   );
-
-  return {
-    entryTokens:
-      isListed || tags.length > 0
-        ? [textTokens, ...filterTokens, isListed ? LISTED_ENTRY_TOKEN : ''].join(' ')
-        : null,
-    photoTokens: isPhoto ? [PHOTO_TOKEN, ...labelTokens, ...filterTokens].join(' ') : null,
-  };
+  return [toTextTokens(tags), ...labelTokens, ...listFilterTokens(entry, tags)].join(' ');
 }
 
 async function indexEntryBatch(trx: Db): Promise<void> {
@@ -82,9 +72,11 @@ async function indexEntryBatch(trx: Db): Promise<void> {
   const indexedIds: number[] = [];
   let textLength = 0;
   for (const entry of rows) {
-    const { entryTokens, photoTokens } = toEntryTokens(entry);
-    if (entryTokens !== null) entryRows.push([entry.id, entryTokens]);
-    if (photoTokens !== null) photoRows.push([entry.id, photoTokens]);
+    const tags = JSON.parse(entry.tags_json) as string[];
+    const isPhoto = entry.type === 'photo';
+    // A photo without a caption has nothing to show in the Entries group.
+    if (!isPhoto || entry.text !== null) entryRows.push([entry.id, toEntryTokens(entry, tags)]);
+    if (isPhoto) photoRows.push([entry.id, toPhotoTokens(entry, tags)]);
     indexedIds.push(entry.id);
     textLength += entry.text?.length ?? 0;
     if (textLength >= MAX_BATCH_TEXT_LENGTH) break;

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { BackHandler } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Overlay } from '../../ui/Overlay';
 import { AreSheetsHiddenContext } from '../../ui/Sheet';
+import { useColors } from '../../ui/theme';
 import { IsAppLockedContext } from './LockableContent';
 import { LockScreen } from './LockScreen';
 import { useAppLock } from './useAppLock';
@@ -9,6 +11,7 @@ import { useAppLock } from './useAppLock';
 /** Wraps the root navigator, whose `screenLayout` must be `LockableContent`. */
 export function AppLockGate({ children }: { children: ReactNode }): ReactNode {
   const { isLocked, isCovered, lastOutcome, requestUnlock } = useAppLock();
+  const colors = useColors();
 
   return (
     <IsAppLockedContext value={isLocked}>
@@ -20,7 +23,9 @@ export function AppLockGate({ children }: { children: ReactNode }): ReactNode {
           label="App lock"
           onRequestClose={() => BackHandler.exitApp()}
         >
-          <LockScreen isLocked={isLocked} lastOutcome={lastOutcome} onUnlock={requestUnlock} />
+          <SafeAreaProvider style={{ backgroundColor: colors.background }}>
+            <LockScreen isLocked={isLocked} lastOutcome={lastOutcome} onUnlock={requestUnlock} />
+          </SafeAreaProvider>
         </Overlay>
       )}
     </IsAppLockedContext>

@@ -10,7 +10,7 @@ import { Screen } from '../../ui/Screen';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { SCREEN_MARGIN } from '../../ui/theme';
-import { DATA_CREDITS, FONT_CREDITS } from './credits';
+import { COMPONENT_CREDITS, DATA_CREDITS, FONT_CREDITS } from './credits';
 import { CreditSection } from './CreditSection';
 import { listLibraryLicences, type LibraryLicence } from './libraryLicences';
 
@@ -27,6 +27,7 @@ function Credits(): ReactNode {
       </View>
       <CreditSection title="Data" credits={DATA_CREDITS} />
       <CreditSection title="Fonts" credits={FONT_CREDITS} />
+      <CreditSection title="Components" credits={COMPONENT_CREDITS} />
       <Text variant="overline" role="heading">
         Libraries
       </Text>

@@ -40,6 +40,24 @@ export const DATA_CREDITS: Credit[] = [
   },
 ];
 
+/** Native components that come without an npm package, so licences.json does not list them. */
+export const COMPONENT_CREDITS: Credit[] = [
+  { title: 'SQLite', description: 'The journal’s database, in the public domain.', links: [] },
+  { title: 'Hermes', description: '© Meta Platforms, Inc., under the MIT licence.', links: [] },
+  {
+    title: 'Zip archives',
+    description:
+      'ZipArchive on iPhone, under the MIT licence. Zip4j on Android, under the Apache License 2.0.',
+    links: [],
+  },
+  {
+    title: 'Maps and photo labels',
+    description:
+      'Apple Maps and Vision on iPhone. Google Maps and ML Kit on Android. Their makers’ terms apply.',
+    links: [],
+  },
+];
+
 export const FONT_CREDITS: Credit[] = [
   {
     title: 'Newsreader',

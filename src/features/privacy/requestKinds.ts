@@ -22,7 +22,7 @@ export const NAME_LOOKUP: RequestKind = {
   title: 'Name lookups',
   recipient: 'To our server',
   description:
-    'To name a new place, the app sends its coordinate, once. No time, identifier or other place goes with it, and the server keeps nothing.',
+    'To name a new place, the app sends that one coordinate. No time, identifier or other place goes with it, and the server keeps nothing.',
 };
 
 export const OTHER_REQUEST_KINDS: RequestKind[] = [
@@ -63,6 +63,6 @@ export const INDIRECT_REQUEST_KINDS: RequestKind[] = [
     title: 'Exports and backups',
     recipient: 'To wherever you choose',
     description:
-      'A file leaves only when you share it. It is not encrypted, so keep it somewhere private. Your phone’s own backups leave the journal out.',
+      'A file leaves only when you share it. Anyone who has it can read it, unless it is a backup with a password. Your phone’s own backups leave the journal out.',
   },
 ];

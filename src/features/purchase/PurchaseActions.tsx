@@ -6,7 +6,7 @@ import { PurchaseOutcomeBanner } from './PurchaseOutcomeBanner';
 import { usePurchaseMutation } from './usePurchaseMutation';
 
 /** The footer of the Purchase sheet while Plus is not owned. */
-export function PurchaseActions(): ReactNode {
+export function PurchaseActions({ onClose }: { onClose: () => void }): ReactNode {
   const { purchaseGate } = useServices();
   const priceQuery = useQuery({
     queryKey: ['plusPrice'],
@@ -21,7 +21,8 @@ export function PurchaseActions(): ReactNode {
   const outcome = mutation.data ?? (price === null ? 'store_unreachable' : null);
 
   function renderPrimaryButton(): ReactNode {
-    if (outcome === 'pending' || outcome === 'unverified') {
+    if (outcome === 'pending') return <Button label="Done" variant="secondary" onPress={onClose} />;
+    if (outcome === 'unverified') {
       return (
         <Button
           label="Check again"

@@ -40,7 +40,9 @@ export function PurchaseScreen(): ReactNode {
     <SheetPanel
       isVisible={!isClosing}
       onClose={dismiss}
-      footer={isOwned ? <Button label="Done" onPress={dismiss} /> : <PurchaseActions />}
+      footer={
+        isOwned ? <Button label="Done" onPress={dismiss} /> : <PurchaseActions onClose={dismiss} />
+      }
     >
       <View style={styles.header}>
         <PlusArtwork isOwned={isOwned} />
