@@ -27,7 +27,8 @@ test.each([
     '08:01',
     '08:20',
   ],
-  ['a time before now on an empty day', [], '06:00', '07:00'],
+  ['a past daytime hour on an empty day', [], '10:00', '11:00'],
+  ['the night when the daytime has no gap', [['07:00', null]], '03:00', '04:00'],
   ['the middle of a day that has no gap', [['00:00', null]], '06:00', '07:00'],
 ] as const)('suggests %s', async (_description, intervals, expectedStart, expectedEnd) => {
   const { db } = createTestJournal();

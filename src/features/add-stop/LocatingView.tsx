@@ -21,7 +21,7 @@ export function LocatingView({ onNoFix, onPickOnMap }: LocatingViewProps): React
   const addStop = useAddStopHere();
   const handleFix = useEffectEvent((coordinate: Coordinate | null) => {
     if (coordinate === null) onNoFix();
-    else addStop.mutate(coordinate);
+    else addStop.submit(coordinate);
   });
 
   useEffect(() => {
@@ -36,11 +36,8 @@ export function LocatingView({ onNoFix, onPickOnMap }: LocatingViewProps): React
 
   return (
     <ModalFrame>
-      {addStop.isError ? (
-        <ErrorState
-          title="The stop could not be saved"
-          onRetry={() => addStop.mutate(addStop.variables)}
-        />
+      {addStop.status === 'error' ? (
+        <ErrorState title="The stop could not be saved" onRetry={addStop.retry} />
       ) : (
         <EmptyState
           illustration={<LocatingPulse />}
@@ -51,7 +48,7 @@ export function LocatingView({ onNoFix, onPickOnMap }: LocatingViewProps): React
             label="Pick on the map"
             icon={MapIcon}
             variant="secondary"
-            isDisabled={!addStop.isIdle}
+            isDisabled={addStop.status !== 'idle'}
             onPress={onPickOnMap}
           />
         </EmptyState>

@@ -42,8 +42,8 @@ function PickPositionForm(props: { reason: PickReason; context: DayContext }): R
           label="I’m here now"
           icon={MapPinPlus}
           isDisabled={coordinate === null}
-          isBusy={addStop.isPending}
-          onPress={() => coordinate && addStop.mutate(coordinate)}
+          isBusy={addStop.status === 'pending'}
+          onPress={() => coordinate && addStop.submit(coordinate)}
         />
       )}
       <Button

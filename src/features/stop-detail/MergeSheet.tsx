@@ -81,12 +81,11 @@ function MergeForm({ detail, onSaved }: { detail: StopDetail; onSaved: () => voi
               style={[styles.option, isSelected && styles.selectedOption]}
             >
               <View style={styles.labels}>
-                <Text variant="overline">{label}</Text>
-                <Text variant="heading">{other.displayName}</Text>
-                <Text variant="caption">
-                  {formatStopSpan(formatter, other, stop.day)} ·{' '}
-                  {formatter.formatDistance(distanceMeters)} away
+                <Text variant="label" color="textSecondary">
+                  {label} · {formatter.formatDistance(distanceMeters)} away
                 </Text>
+                <Text variant="heading">{other.displayName}</Text>
+                <Text variant="caption">{formatStopSpan(formatter, other, stop.day)}</Text>
               </View>
               <Icon
                 icon={isSelected ? CircleCheck : Circle}

@@ -25,6 +25,8 @@ export function RenameSheet({ detail, isVisible, onClose }: StopSheetProps): Rea
     setScope('every_visit');
   });
   const name = typedName ?? stop.placeName ?? '';
+  const everyVisitLabel =
+    visitCount === 2 ? 'Both visits' : `All ${formatter.formatCount(visitCount, 'visit')}`;
 
   function saveName(): void {
     edit.submit((db, nowMs) => renameStop(db, { stopId: stop.id, name, scope, nowMs }));
@@ -68,7 +70,7 @@ export function RenameSheet({ detail, isVisible, onClose }: StopSheetProps): Rea
             value={scope}
             onChange={setScope}
             options={[
-              { value: 'every_visit', label: `All ${formatter.formatCount(visitCount, 'visit')}` },
+              { value: 'every_visit', label: everyVisitLabel },
               { value: 'this_visit', label: 'Only this visit' },
             ]}
           />

@@ -57,7 +57,7 @@ test('shows the place, the times, the entries and their tags', async () => {
 });
 
 test.each([
-  ['All 2 visits', ['Work', 'Work', 'Bakery']],
+  ['Both visits', ['Work', 'Work', 'Bakery']],
   ['Only this visit', ['Harbour Café', 'Work', 'Bakery']],
 ])('renames %s', async (scope, expectedNames) => {
   const { db } = await openStop();

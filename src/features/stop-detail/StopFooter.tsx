@@ -3,14 +3,15 @@ import { router } from 'expo-router';
 import Flag from 'lucide-react-native/icons/flag';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { Stop } from '../../core/stops/stop';
 import { endOpenStop } from '../../core/tracking/manualStop';
 import { useDb, useServices } from '../../services/ServicesContext';
 import { Button } from '../../ui/Button';
-import { SCREEN_MARGIN } from '../../ui/theme';
+import { createThemedStyles, SCREEN_MARGIN } from '../../ui/theme';
 
 export function StopFooter({ stop }: { stop: Stop }): ReactNode {
+  const styles = useStyles();
   const db = useDb();
   const { clock, haptics } = useServices();
   const endStop = useMutation({
@@ -40,13 +41,15 @@ export function StopFooter({ stop }: { stop: Stop }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   footer: {
     paddingHorizontal: SCREEN_MARGIN,
     paddingVertical: 12,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: 8,
   },
   button: { flexGrow: 1 },
-});
+}));
