@@ -9,9 +9,7 @@ interface FakeSelection {
   durationSeconds?: number;
 }
 
-/** `never_returns` stands for a camera that is still open when the process is killed. */
-type FakeResult =
-  FakeSelection | Exclude<MediaPickerResult['status'], 'picked'> | 'never_returns' | Error;
+type FakeResult = FakeSelection | Exclude<MediaPickerResult['status'], 'picked'> | Error;
 
 export interface FakeMediaPicker extends MediaPicker {
   /** Without it, the picker returns the next sample artworks: three from the library, else one. */
@@ -42,7 +40,6 @@ export function createFakeMediaPicker({
   ): Promise<MediaPickerResult> {
     const result = nextResult ?? selectNextArtworks(defaultCount);
     nextResult = null;
-    if (result === 'never_returns') return new Promise(() => undefined);
     if (typeof result === 'string') return { status: result };
     if (!('artworks' in result)) throw result;
 

@@ -11,8 +11,8 @@ import { Touchable } from '../../ui/Touchable';
 import { FileRow } from '../entries/FileRow';
 import { PhotoGrid } from '../entries/PhotoGrid';
 import { Thumbnail } from '../entries/Thumbnail';
-import { VideoPoster } from '../entries/VideoPoster';
 import { VoicePlayer } from '../entries/VoicePlayer';
+import { VideoPreview } from './VideoPreview';
 
 interface AttachmentPreviewProps {
   attachments: Attachment[];
@@ -84,21 +84,21 @@ export function AttachmentPreview({ attachments, onRemove }: AttachmentPreviewPr
 
   // A recording can be the only copy, so removing it asks first.
   const name = attachment.type === 'video' ? 'video' : 'voice note';
-  const requestRemoval = (): void => setIsConfirmingRemoval(true);
   return (
     <View style={styles.row}>
       <View style={styles.fill}>
         {attachment.type === 'video' ? (
-          <VideoPoster {...attachment} />
+          <VideoPreview key={attachment.mediaPath} video={attachment} />
         ) : (
           <VoicePlayer {...attachment} durationSeconds={attachment.durationSeconds ?? 0} />
         )}
       </View>
-      {attachment.type === 'video' ? (
-        <CornerRemoveButton label="Remove video" onPress={requestRemoval} />
-      ) : (
-        <IconButton icon={X} label="Remove voice note" variant="muted" onPress={requestRemoval} />
-      )}
+      <IconButton
+        icon={X}
+        label={`Remove ${name}`}
+        variant="muted"
+        onPress={() => setIsConfirmingRemoval(true)}
+      />
       <ConfirmSheet
         isVisible={isConfirmingRemoval}
         title={`Remove this ${name}?`}

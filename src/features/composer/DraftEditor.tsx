@@ -64,6 +64,12 @@ export function DraftEditor({ openedDraft }: { openedDraft: OpenedDraft }): Reac
   const changeDraft = (changes: Partial<Draft>): void => session.update(() => changes);
   const focusText = (): void => textInputRef.current?.focus();
 
+  function changeText(text: string): void {
+    // Typing dismisses a notice, because the keyboard leaves little room for it.
+    showNotice(null);
+    changeDraft({ text });
+  }
+
   function removeAttachment({ mediaPath }: Attachment): void {
     showNotice(null);
     session.update(({ attachments }) => ({
@@ -110,7 +116,7 @@ export function DraftEditor({ openedDraft }: { openedDraft: OpenedDraft }): Reac
             text={draft.text}
             isCaption={draftType !== 'text' || capture.liveRecording !== null}
             autoFocus={!isEditing && draftType === 'text'}
-            onChange={(text) => changeDraft({ text })}
+            onChange={changeText}
           />
           <TagEditor
             tags={draft.tags}

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import Tag from 'lucide-react-native/icons/tag';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
@@ -7,6 +8,7 @@ import { listTagNames } from '../../core/entries/entryQueries';
 import { mergeTags, splitTagInput, suggestTags } from '../../core/entries/tags';
 import { useDb } from '../../services/ServicesContext';
 import { Chip } from '../../ui/Chip';
+import { Icon } from '../../ui/Icon';
 import { MAX_FONT_SCALE, Text } from '../../ui/Text';
 import { createThemedStyles, FONTS, MIN_TOUCH_SIZE, useColors } from '../../ui/theme';
 
@@ -41,6 +43,7 @@ export function TagEditor({ tags, tagInput, error, onChange }: TagEditorProps): 
   return (
     <View>
       <View style={styles.row}>
+        {tags.length === 0 && <Icon icon={Tag} size={16} color="textSecondary" />}
         {tags.map((tag) => (
           <Chip
             key={tag}

@@ -19,7 +19,7 @@ export function getViolationMessage(violation: LimitViolation, formatter: Format
     too_many_photos: `An entry can hold ${MAX_PHOTO_COUNT} photos. Add the rest to another entry.`,
     video_too_long: `A video can be up to ${MAX_VIDEO_SECONDS / 60} minutes long. Trim it or choose another.`,
     voice_too_long: `A voice note can be up to ${MAX_VOICE_SECONDS / 60} minutes long.`,
-    file_too_large: `A file can be up to ${formatter.formatBytes(MAX_FILE_BYTES)}. Choose a smaller one.`,
+    file_too_large: `A file can be up to ${formatter.formatBytes(MAX_FILE_BYTES)}. Choose another.`,
   };
   return messages[violation];
 }
