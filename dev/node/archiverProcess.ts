@@ -1,12 +1,15 @@
 import { Reader } from '@zip.js/zip.js';
-import fs from 'node:fs/promises';
+import fs from 'node:fs';
 import { dirname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { createZipArchiver } from '../fakes/zipArchiver';
 import type { ArchiverMessage, ArchiverRequest } from './nodeArchiver';
 import { createNodeFileStore } from './nodeFileStore';
 
-/* The child process of `createNodeArchiver`. Its argument is the root directory of the file store. */
+/*
+ * The child process of `createNodeArchiver`. Its argument is the root directory of the file store.
+ * It has nothing else to do, so it uses the synchronous file functions, which are faster.
+ */
 
 class FileReader extends Reader<string> {
   constructor(
@@ -19,12 +22,12 @@ class FileReader extends Reader<string> {
 
   override async readUint8Array(offset: number, length: number): Promise<Uint8Array> {
     // zip.js does not tell a reader when it has finished, so no handle stays open.
-    const handle = await fs.open(this.path);
+    const descriptor = fs.openSync(this.path, 'r');
     try {
-      const { buffer, bytesRead } = await handle.read(new Uint8Array(length), 0, length, offset);
-      return buffer.slice(0, bytesRead);
+      const bytes = new Uint8Array(length);
+      return bytes.slice(0, fs.readSync(descriptor, bytes, 0, length, offset));
     } finally {
-      await handle.close();
+      fs.closeSync(descriptor);
     }
   }
 }
@@ -34,19 +37,19 @@ const { getUri, listDirectory } = createNodeFileStore(rootDirectory);
 const archiver = createZipArchiver({
   getUri,
   listDirectory,
-  isDirectory: async (path) => (await fs.stat(join(rootDirectory, path))).isDirectory(),
+  isDirectory: async (path) => fs.statSync(join(rootDirectory, path)).isDirectory(),
   async openSource(uri) {
     const path = fileURLToPath(uri);
-    return new FileReader(path, (await fs.stat(path)).size);
+    return new FileReader(path, fs.statSync(path).size);
   },
   async openDestination(path) {
     const absolutePath = join(rootDirectory, path);
-    await fs.mkdir(dirname(absolutePath), { recursive: true });
-    const handle = await fs.open(absolutePath, 'w');
+    fs.mkdirSync(dirname(absolutePath), { recursive: true });
+    const descriptor = fs.openSync(absolutePath, 'w');
     return new WritableStream({
-      write: (chunk) => handle.appendFile(chunk),
-      close: () => handle.close(),
-      abort: () => handle.close(),
+      write: (chunk) => fs.writeFileSync(descriptor, chunk),
+      close: () => fs.closeSync(descriptor),
+      abort: () => fs.closeSync(descriptor),
     });
   },
 });

@@ -40,10 +40,6 @@ export function BackupForm({ initialPassword, banner, onSubmit }: BackupFormProp
       footer={<Button label="Create backup" onPress={submitForm} />}
     >
       {banner}
-      {summaryQuery.data && <JournalSummaryCard title="Your journal" summary={summaryQuery.data} />}
-      {summaryQuery.isError && (
-        <ErrorState title="Your journal could not be counted" onRetry={summaryQuery.refetch} />
-      )}
       <Section
         footnote={
           hasPassword
@@ -82,6 +78,10 @@ export function BackupForm({ initialPassword, banner, onSubmit }: BackupFormProp
           </View>
         )}
       </Section>
+      {summaryQuery.data && <JournalSummaryCard title="Your journal" summary={summaryQuery.data} />}
+      {summaryQuery.isError && (
+        <ErrorState title="Your journal could not be counted" onRetry={summaryQuery.refetch} />
+      )}
     </FormScreen>
   );
 }

@@ -44,13 +44,25 @@ export function DeleteAllScreen(): ReactNode {
       title="Delete all data"
       description="Every stop, route, note, photo, recording and file in your journal is erased from this phone. This cannot be undone."
       footer={
-        <Button
-          label="Delete everything"
-          variant="danger"
-          isDisabled={typedText.trim().toUpperCase() !== CONFIRMATION_WORD}
-          isBusy={deletion.isPending}
-          onPress={startDeletion}
-        />
+        <>
+          <TextField
+            label={`Type ${CONFIRMATION_WORD} to confirm`}
+            autoCapitalize="characters"
+            autoCorrect={false}
+            autoComplete="off"
+            returnKeyType="done"
+            editable={!deletion.isPending}
+            value={typedText}
+            onChangeText={setTypedText}
+          />
+          <Button
+            label="Delete everything"
+            variant="danger"
+            isDisabled={typedText.trim().toUpperCase() !== CONFIRMATION_WORD}
+            isBusy={deletion.isPending}
+            onPress={startDeletion}
+          />
+        </>
       }
     >
       {deletion.isError && (
@@ -72,16 +84,6 @@ export function DeleteAllScreen(): ReactNode {
           onPress={() => router.push('/backup')}
         />
       </Section>
-      <TextField
-        label={`Type ${CONFIRMATION_WORD} to confirm`}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        autoComplete="off"
-        returnKeyType="done"
-        editable={!deletion.isPending}
-        value={typedText}
-        onChangeText={setTypedText}
-      />
     </FormScreen>
   );
 }
