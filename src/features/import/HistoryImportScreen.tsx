@@ -11,6 +11,7 @@ import { NothingToImportScreen } from './history/NothingToImportScreen';
 import { ScannedHistoryScreen } from './history/ScannedHistoryScreen';
 import { HISTORY_IMPORT_TITLE } from './history/title';
 import { useHistoryScan } from './history/useHistoryScan';
+import { LeaveImportGuard } from './LeaveImportGuard';
 import { PrivacyNote } from './PrivacyNote';
 
 const SCAN_STEPS: JobStep<ScanPhase>[] = [
@@ -23,13 +24,16 @@ export function HistoryImportScreen(): ReactNode {
 
   if (state.status === 'running') {
     return (
-      <JobProgressScreen
-        title={HISTORY_IMPORT_TITLE}
-        description="Many years can take a few minutes. You will see a preview before anything is added."
-        steps={SCAN_STEPS}
-        progress={state.progress}
-        onCancel={cancel}
-      />
+      <>
+        <JobProgressScreen
+          title={HISTORY_IMPORT_TITLE}
+          description="Many years can take a few minutes. You will see a preview before anything is added."
+          steps={SCAN_STEPS}
+          progress={state.progress}
+          onCancel={cancel}
+        />
+        <LeaveImportGuard onCancelImport={cancel} />
+      </>
     );
   }
   if (state.status === 'finished') {
@@ -57,7 +61,7 @@ export function HistoryImportScreen(): ReactNode {
         />
       )}
       <ExportInstructions />
-      <PrivacyNote>Your files are read on this phone and never uploaded.</PrivacyNote>
+      <PrivacyNote>Your files stay on this phone.</PrivacyNote>
     </FormScreen>
   );
 }

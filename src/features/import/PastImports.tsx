@@ -26,16 +26,16 @@ const STATE_NOTES: Partial<Record<ImportJob['state'], string>> = {
 function PastImportRow({ job, onUndo }: { job: ImportJob; onUndo: () => void }): ReactNode {
   const formatter = useFormatter();
   const { from_date: fromDay, to_date: toDay } = job;
-  const title = formatImportCounts(formatter, getImportCounts(job));
+  const counts = formatImportCounts(formatter, getImportCounts(job));
   const range = fromDay !== null && toDay !== null && formatDayRange(formatter, { fromDay, toDay });
   return (
     <ListRow
       icon={job.kind === 'photos' ? Images : Route}
       tone="route"
-      title={title}
-      subtitle={[range, STATE_NOTES[job.state]].filter(Boolean).join('\n')}
+      title={range || 'Import'}
+      subtitle={[counts, STATE_NOTES[job.state]].filter(Boolean).join('\n')}
       trailing={
-        <Touchable aria-label={`Undo the import of ${title}`} onPress={onUndo} style={styles.undo}>
+        <Touchable aria-label={`Undo the import of ${counts}`} onPress={onUndo} style={styles.undo}>
           <Text variant="button" color="accent">
             Undo
           </Text>

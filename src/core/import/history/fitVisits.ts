@@ -23,19 +23,19 @@ export function* batchVisits(visits: readonly HistoryVisit[]): Generator<History
 
 /**
  * Returns the visits of `batch` that the journal has room for, shortened where necessary. The
- * stops of `ownJobId` are ignored: they came from the same timeline, which has no overlaps.
+ * stops of `ignoredJobId` came from the same timeline, so they are not checked again.
  */
 export async function fitVisits(
   db: Db,
   batch: readonly HistoryVisit[],
-  ownJobId?: number,
+  ignoredJobId?: number,
 ): Promise<HistoryVisit[]> {
   const span = {
     startMs: Math.min(...batch.map((visit) => visit.startMs)),
     endMs: Math.max(...batch.map((visit) => visit.endMs)),
   };
   const occupied = (await listOccupiedIntervals(db, span)).filter(
-    ({ stop }) => stop === null || stop.importJobId !== ownJobId,
+    ({ stop }) => stop === null || stop.importJobId !== ignoredJobId,
   );
   return batch.flatMap((visit) => {
     const fit = fitStop(visit, occupied);

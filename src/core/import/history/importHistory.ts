@@ -24,11 +24,9 @@ type JournalPointRow = [
 async function insertVisits(
   trx: Db,
   jobId: number,
-  batch: HistoryVisit[],
+  visits: HistoryVisit[],
   nowMs: number,
 ): Promise<void> {
-  // Recording continues during an import, so the check belongs to the inserting transaction.
-  const visits = await fitVisits(trx, batch, jobId);
   for (const visit of visits) {
     await insertStop(trx, {
       coordinate: visit.coordinate,
@@ -75,6 +73,8 @@ async function insertPoints(trx: Db, jobId: number, points: JournalPointRow[]): 
 
 interface ImportOptions extends JobOptions<'importing'> {
   isLookupDeferred: boolean;
+  /** A cancelled or failed job of the same plan to continue, so that one undo removes it all. */
+  resumedJobId?: number;
 }
 
 /**
@@ -84,13 +84,16 @@ interface ImportOptions extends JobOptions<'importing'> {
 export async function importHistory(
   { db, clock }: Pick<HistoryDependencies, 'db' | 'clock'>,
   { scan, plan }: { scan: HistoryScan; plan: HistoryPlan },
-  { isLookupDeferred, signal, onProgress }: ImportOptions,
+  { isLookupDeferred, resumedJobId, signal, onProgress }: ImportOptions,
 ): Promise<ImportResult> {
   const { range, pointCount, stopCount } = plan.allowed;
   if (range === null) throw new Error('plan.allowed.range is null, so there is nothing to import.');
   const checkpoint = createCheckpoint(signal);
   const nowMs = clock.getNowMs();
-  const jobId = await createImportJob(db, { kind: 'history', range, state: 'ready', nowMs });
+  const jobId =
+    resumedJobId ?? (await createImportJob(db, { kind: 'history', range, state: 'ready', nowMs }));
+  // A resumed job meets its own stops again, and must recognize them as duplicates.
+  const ignoredJobId = resumedJobId === undefined ? jobId : undefined;
 
   const totalWork = pointCount + stopCount * POINTS_PER_STOP;
   let completedWork = 0;
@@ -103,7 +106,10 @@ export async function importHistory(
   async function insertRows(): Promise<void> {
     await checkpoint();
     for (const batch of batchVisits(scan.visits.filter((visit) => visit.startMs >= plan.fromMs))) {
-      await db.transaction().execute((trx) => insertVisits(trx, jobId, batch, nowMs));
+      // Recording continues during an import, so the overlap check shares the transaction.
+      await db.transaction().execute(async (trx) => {
+        await insertVisits(trx, jobId, await fitVisits(trx, batch, ignoredJobId), nowMs);
+      });
       await reportWork(batch.length * POINTS_PER_STOP);
     }
 
@@ -117,6 +123,7 @@ export async function importHistory(
         point[3],
         getPointDay(point),
       ]);
+      await checkpoint();
       await db.transaction().execute((trx) => insertPoints(trx, jobId, points));
       await reportWork(page.length);
     }

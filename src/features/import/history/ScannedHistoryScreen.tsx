@@ -16,6 +16,7 @@ import { LoadingState } from '../../../ui/LoadingState';
 import { ProgressBar } from '../../../ui/ProgressBar';
 import { useJob } from '../../data/useJob';
 import { ImportResultScreen } from '../ImportResultScreen';
+import { LeaveImportGuard } from '../LeaveImportGuard';
 import { PrivacyNote } from '../PrivacyNote';
 import { HistoryPreviewScreen } from './HistoryPreviewScreen';
 import { HistorySummaryCard } from './HistorySummaryCard';
@@ -25,6 +26,11 @@ interface ScannedHistoryScreenProps {
   /** Has at least one point or stop. */
   scan: HistoryScan;
   onChooseOtherFiles: () => void;
+}
+
+interface ImportRun {
+  plan: HistoryPlan;
+  resumedJobId?: number;
 }
 
 /** The preview, the import and its result. */
@@ -44,14 +50,15 @@ export function ScannedHistoryScreen({
     staleTime: 'static',
     gcTime: 0,
   });
-  const importJob = useJob(async (plan: HistoryPlan, options: JobOptions<'importing'>) => {
+  const importJob = useJob(async (run: ImportRun, options: JobOptions<'importing'>) => {
+    const { plan, resumedJobId } = run;
     const result = await importHistory(
       { db, clock },
       { scan, plan },
-      { ...options, isLookupDeferred },
+      { ...options, isLookupDeferred, resumedJobId },
     );
     if (result.state === 'done') haptics.playSuccess();
-    return result;
+    return { plan, result };
   });
 
   if (planQuery.isPending) {
@@ -71,7 +78,7 @@ export function ScannedHistoryScreen({
 
   const plan = planQuery.data;
   const { state } = importJob;
-  const startImport = (): void => importJob.start(plan);
+  const startImport = (): void => importJob.start({ plan });
   if (state.status === 'running') {
     return (
       <FormScreen
@@ -85,6 +92,7 @@ export function ScannedHistoryScreen({
           />
         </HistorySummaryCard>
         <PrivacyNote>Your history stays on this phone.</PrivacyNote>
+        <LeaveImportGuard onCancelImport={importJob.cancel} />
       </FormScreen>
     );
   }
@@ -100,12 +108,13 @@ export function ScannedHistoryScreen({
     );
   }
   if (state.status === 'finished') {
+    const { plan: importedPlan, result } = state.result;
     return (
       <ImportResultScreen
         title={HISTORY_IMPORT_TITLE}
-        result={state.result}
-        day={plan.allowed.range?.toDay}
-        onContinue={startImport}
+        result={result}
+        day={importedPlan.allowed.range?.toDay}
+        onContinue={() => importJob.start({ plan: importedPlan, resumedJobId: result.jobId })}
       />
     );
   }
