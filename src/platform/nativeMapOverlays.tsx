@@ -1,6 +1,6 @@
-import { memo, useState, type ReactNode } from 'react';
+import { memo, useRef, useState, type ReactNode } from 'react';
 import { PixelRatio, Platform, View } from 'react-native';
-import { Marker, Polygon, Polyline } from 'react-native-maps';
+import { Marker, Polygon, Polyline, type MapMarker as MarkerHandle } from 'react-native-maps';
 import { splitAtAntimeridian } from '../core/geo/polyline';
 import type { RouteLine } from '../core/routes/measureTrack';
 import type { MapMarker, MapPolygon } from '../services/mapViewProps';
@@ -18,14 +18,16 @@ interface NativeMarkerProps {
 }
 
 /** Android draws the view into a bitmap once, so a marker whose look changes needs another key. */
-export function getMarkerKey({ id, variant, label, isSelected }: MapMarker): string {
-  return [id, variant, label, isSelected].join('/');
+export function getMarkerKey({ id, variant, label, photoUri, isSelected }: MapMarker): string {
+  return [id, variant, label, photoUri, isSelected].join('/');
 }
 
 export function NativeMarker({ marker, onPress }: NativeMarkerProps): ReactNode {
+  const markerRef = useRef<MarkerHandle>(null);
   const [isLaidOut, setIsLaidOut] = useState(false);
   return (
     <Marker
+      ref={markerRef}
       coordinate={marker.coordinate}
       anchor={CENTRE_ANCHOR}
       zIndex={marker.isSelected ? 2 : 1}
@@ -34,7 +36,7 @@ export function NativeMarker({ marker, onPress }: NativeMarkerProps): ReactNode 
       onPress={() => onPress?.(marker.id)}
     >
       <View collapsable={false} onLayout={() => setIsLaidOut(true)}>
-        <MarkerView variant={marker.variant} label={marker.label} isSelected={marker.isSelected} />
+        <MarkerView {...marker} onPhotoLoad={() => markerRef.current?.redraw()} />
       </View>
     </Marker>
   );

@@ -1,6 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { PixelRatio, Platform, useColorScheme } from 'react-native';
-import NativeMap from 'react-native-maps';
+import NativeMap, { MapMarker as NativeMarker } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { TestInstance } from 'test-renderer';
 import type { MapMarker, MapViewProps } from '../services/mapViewProps';
@@ -143,6 +143,15 @@ test('a marker is drawn again when its label changes', async () => {
   await screen.rerender(createMap({ markers: [{ ...PIN, label: '2' }] }));
 
   expect(getNativeMarker().props.tracksViewChanges).toBe(true);
+});
+
+test('a marker is drawn again when its photo has loaded', async () => {
+  const redraw = jest.spyOn(NativeMarker.prototype, 'redraw').mockReturnValue(undefined);
+  await renderReadyMap({ markers: [{ ...PIN, variant: 'place', photoUri: 'file:///photo.jpg' }] });
+
+  await fireEvent(listNativeViews(/^Image$/)[0]!, 'load');
+
+  expect(redraw).toHaveBeenCalledTimes(1);
 });
 
 test('pressing a marker reports its id', async () => {

@@ -7,9 +7,11 @@ import type { RouteLine } from '../core/routes/measureTrack';
 export interface MapMarker {
   id: string;
   coordinate: Coordinate;
-  /** `position` is a dot with a halo, `place` a dot, and the others show their `label`. */
+  /** `position` is a dot with a halo, `place` a dot or its photo, and the others show their `label`. */
   variant: 'position' | 'place' | 'stop' | 'cluster';
   label?: string;
+  /** A local file. */
+  photoUri?: string;
   isSelected?: boolean;
   accessibilityLabel: string;
 }

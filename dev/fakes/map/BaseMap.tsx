@@ -4,7 +4,7 @@ import { listCountries } from '../../../src/core/geo/countries';
 import { toMercatorY } from '../../../src/core/geo/mercator';
 import { useMapColors } from '../../../src/ui/map/mapColors';
 import { getFrameCentre, getWorldSize, toSvgPath, type Camera, type Frame } from './camera';
-import { generateStreetPattern } from './streetPattern';
+import { generateStreetPattern, RIVER_WIDTH } from './streetPattern';
 
 interface LayerProps {
   camera: Camera;
@@ -54,6 +54,7 @@ function Streets({ camera, frame }: LayerProps): ReactNode {
   const colors = useMapColors();
   const pattern = generateStreetPattern(camera, frame);
   const streetWidth = Math.min(9, pattern.blockSize * 0.075);
+  const riverWidth = RIVER_WIDTH * getWorldSize(camera);
   return (
     <G fill="none" strokeLinecap="round" strokeLinejoin="round">
       <Path d={pattern.buildings} fill={colors.building} fillRule="evenodd" />
@@ -72,6 +73,9 @@ function Streets({ camera, frame }: LayerProps): ReactNode {
       />
       <Path d={pattern.streets} stroke={colors.street} strokeWidth={streetWidth} />
       <Path d={pattern.avenues} stroke={colors.street} strokeWidth={streetWidth * 2} />
+      <Path d={pattern.river} stroke={colors.street} strokeWidth={riverWidth + streetWidth * 3} />
+      <Path d={pattern.river} stroke={colors.water} strokeWidth={riverWidth} />
+      <Path d={pattern.crossAvenues} stroke={colors.street} strokeWidth={streetWidth * 2} />
     </G>
   );
 }

@@ -1,3 +1,4 @@
+import { toMercatorY } from '../../../src/core/geo/mercator';
 import {
   getFrameCentre,
   getWorldSize,
@@ -9,7 +10,7 @@ import {
 
 /** SVG path data of an invented town. The same area always gets the same streets. */
 export type StreetPattern = Record<
-  'buildings' | 'parks' | 'ponds' | 'footpaths' | 'streets' | 'avenues',
+  'buildings' | 'parks' | 'ponds' | 'footpaths' | 'streets' | 'avenues' | 'crossAvenues' | 'river',
   string
 > & {
   /** Typical width of a block on screen. */
@@ -18,11 +19,16 @@ export type StreetPattern = Record<
 
 /** Blocks are 2 ** -level of the world wide: about 115 m in Porto at the highest level. */
 const MAX_LEVEL = 18;
-const MIN_BLOCK_SIZE = 26;
+const MIN_BLOCK_SIZE = 30;
 const GRID_COSINE = Math.cos(0.16);
 const GRID_SINE = Math.sin(0.16);
 const AVENUE_INTERVAL = 5;
 const BOULEVARD_INTERVAL = 13;
+/** Rivers run west to east, in Web Mercator units. One passes south of the sample journal's stops. */
+const RIVER_Y = toMercatorY(41.1376);
+const RIVER_INTERVAL = 0.0008;
+const RIVER_BEND_LENGTH = 0.000014;
+export const RIVER_WIDTH = 0.0000052;
 
 /** Returns a repeatable value from 0 to 1. */
 function hashCell(column: number, row: number, salt: number): number {
@@ -37,12 +43,25 @@ function hashCell(column: number, row: number, salt: number): number {
 function stretchAxis(position: number, salt: number): number {
   const index = Math.floor(position);
   const start = hashCell(index, 0, salt);
-  return position + 0.5 * (start + (position - index) * (hashCell(index + 1, 0, salt) - start));
+  return position + 0.36 * (start + (position - index) * (hashCell(index + 1, 0, salt) - start));
 }
 
 function isPark(column: number, row: number): boolean {
-  const isLargePark = hashCell(Math.floor(column / 2), Math.floor(row / 2), 3) < 0.07;
-  return isLargePark || hashCell(column, row, 4) < 0.035;
+  const isLargePark = hashCell(Math.floor(column / 2), Math.floor(row / 2), 3) < 0.085;
+  return isLargePark || hashCell(column, row, 4) < 0.045;
+}
+
+function traceRiver(camera: Camera, frame: Frame): string {
+  const worldSize = getWorldSize(camera);
+  const centre = getFrameCentre(frame);
+  const riverY = RIVER_Y + Math.round((camera.y - RIVER_Y) / RIVER_INTERVAL) * RIVER_INTERVAL;
+  const points = Array.from({ length: 81 }, (_, index) => {
+    const x = (index / 40 - 0.5) * frame.width;
+    const phase = (camera.x + (x - centre.x) / worldSize) / RIVER_BEND_LENGTH;
+    const bend = (Math.sin(phase) + 0.3 * Math.sin(2.3 * phase)) * RIVER_WIDTH;
+    return { x, y: centre.y + (riverY - bend - camera.y) * worldSize };
+  });
+  return toSvgPath(points);
 }
 
 export function generateStreetPattern(camera: Camera, frame: Frame): StreetPattern {
@@ -53,8 +72,8 @@ export function generateStreetPattern(camera: Camera, frame: Frame): StreetPatte
   const centreRow = (camera.x * GRID_SINE + camera.y * GRID_COSINE) * 2 ** level;
 
   function toScreen(column: number, row: number): Point {
-    const u = stretchAxis(column, 1) + 0.5 * Math.sin(row * 0.33 + column * 0.13) - centreColumn;
-    const v = stretchAxis(row, 2) + 0.45 * Math.sin(column * 0.37 - row * 0.11) - centreRow;
+    const u = stretchAxis(column, 1) + 0.45 * Math.sin(row * 0.21 + column * 0.06) - centreColumn;
+    const v = stretchAxis(row, 2) + 0.4 * Math.sin(column * 0.24 - row * 0.05) - centreRow;
     return {
       x: centre.x + (u * GRID_COSINE + v * GRID_SINE) * blockSize,
       y: centre.y + (v * GRID_COSINE - u * GRID_SINE) * blockSize,
@@ -68,6 +87,8 @@ export function generateStreetPattern(camera: Camera, frame: Frame): StreetPatte
     footpaths: '',
     streets: '',
     avenues: '',
+    crossAvenues: '',
+    river: traceRiver(camera, frame),
     blockSize,
   };
 
@@ -102,7 +123,7 @@ export function generateStreetPattern(camera: Camera, frame: Frame): StreetPatte
     }
 
     const westEdge = toSvgPath([at(0, 0), at(0, 1)]);
-    if (column % AVENUE_INTERVAL === 0) pattern.avenues += westEdge;
+    if (column % AVENUE_INTERVAL === 0) pattern.crossAvenues += westEdge;
     else if (random(14) < 0.86 && !(isGreen && isPark(column - 1, row)))
       pattern.streets += westEdge;
 

@@ -31,8 +31,10 @@ export interface PlaceClusterIndex {
 type ZoomIndex = Supercluster<{ place: WorldPlace }>;
 
 export const MAX_MARKER_COUNT = 150;
-const CLUSTER_RADIUS_POINTS = 40;
+const CLUSTER_RADIUS_POINTS = 42;
 const MAX_ZOOM = 18;
+/** With whole levels, the radius on screen would double before the clusters split. */
+const ZOOM_STEP = 0.5;
 /** Markers just outside the region are kept, so a short pan does not reveal an empty strip. */
 const OVERSCAN_FACTOR = 1.8;
 
@@ -47,7 +49,7 @@ function listClustersAtZoom(index: ZoomIndex, region: MapRegion, zoom: number): 
       region.longitude + halfWidth,
       region.latitude + halfHeight,
     ],
-    zoom,
+    Math.floor(zoom),
   );
   return features.map(({ geometry, properties }): PlaceCluster => {
     if ('place' in properties) {
@@ -82,8 +84,13 @@ export function createPlaceClusterIndex(places: readonly WorldPlace[]): PlaceClu
   function getZoomIndex(zoom: number): ZoomIndex {
     let index = indexesByZoom.get(zoom);
     if (index === undefined) {
-      const options = { radius: CLUSTER_RADIUS_POINTS, extent: TILE_SIZE };
-      index = new Supercluster<{ place: WorldPlace }>({ ...options, minZoom: zoom, maxZoom: zoom });
+      const level = Math.floor(zoom);
+      const options = { radius: CLUSTER_RADIUS_POINTS, extent: TILE_SIZE * 2 ** (zoom - level) };
+      index = new Supercluster<{ place: WorldPlace }>({
+        ...options,
+        minZoom: level,
+        maxZoom: level,
+      });
       indexesByZoom.set(zoom, index.load(features));
     }
     return index;
@@ -91,8 +98,10 @@ export function createPlaceClusterIndex(places: readonly WorldPlace[]): PlaceClu
 
   return {
     listClusters(region, size) {
-      const firstZoom = Math.max(0, Math.min(MAX_ZOOM, Math.floor(getZoomLevel(region, size))));
-      for (let zoom = firstZoom; ; zoom--) {
+      const steppedZoom = Math.floor(getZoomLevel(region, size) / ZOOM_STEP) * ZOOM_STEP;
+      // A region or a size with no extent has no zoom level.
+      const firstZoom = Math.max(0, Math.min(MAX_ZOOM, steppedZoom || 0));
+      for (let zoom = firstZoom; ; zoom -= ZOOM_STEP) {
         const clusters = listClustersAtZoom(getZoomIndex(zoom), region, zoom);
         if (clusters.length <= MAX_MARKER_COUNT || zoom === 0) return clusters;
       }

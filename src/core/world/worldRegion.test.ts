@@ -35,3 +35,9 @@ test('a small country keeps its shape among countries with hundreds of islands',
 
   expect(shapes.map(({ id }) => id)).toContain('LI-0');
 });
+
+test('places in distant cities open on a view of the whole country', () => {
+  expect(isInRegion(FARO, getPlacesRegion([PORTO, { latitude: 40.42, longitude: -3.68 }]))).toBe(
+    true,
+  );
+});

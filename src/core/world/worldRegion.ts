@@ -6,6 +6,9 @@ import { listCountryShapes } from './countryShapes';
 const MAX_LONGITUDE_SPAN = 70;
 const SEARCH_STEP_DEGREES = 10;
 const MIN_SPAN_METERS = 2000;
+/** Places further apart open on a view that is wide enough to show the outline of a country. */
+const MAX_LOCAL_SPAN_DEGREES = 2;
+const MIN_COUNTRY_SPAN_METERS = 1_200_000;
 
 function listDensestSpan(coordinates: readonly Coordinate[]): Coordinate[] {
   let densest: Coordinate[] = [];
@@ -21,8 +24,13 @@ function listDensestSpan(coordinates: readonly Coordinate[]): Coordinate[] {
 /** Returns the region of all `coordinates`, or of as many as a phone can show at once. */
 export function getPlacesRegion(coordinates: readonly Coordinate[]): MapRegion {
   const region = getEnclosingRegion(coordinates, MIN_SPAN_METERS);
-  if (region.longitudeDelta <= MAX_LONGITUDE_SPAN) return region;
-  return getEnclosingRegion(listDensestSpan(coordinates), MIN_SPAN_METERS);
+  if (Math.max(region.latitudeDelta, region.longitudeDelta) <= MAX_LOCAL_SPAN_DEGREES)
+    return region;
+  const isTooWide = region.longitudeDelta > MAX_LONGITUDE_SPAN;
+  return getEnclosingRegion(
+    isTooWide ? listDensestSpan(coordinates) : coordinates,
+    MIN_COUNTRY_SPAN_METERS,
+  );
 }
 
 /** Returns the region of the country's mainland or islands where `coordinates` lie. */

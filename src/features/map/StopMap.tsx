@@ -8,7 +8,8 @@ import { useServices } from '../../services/ServicesContext';
 interface StopMapProps {
   coordinate: Coordinate;
   trail?: readonly RouteLine[];
-  /** The height, in points, that a card covers at the bottom. */
+  /** The heights, in points, that the status bar and a card cover. */
+  topInset?: number;
   bottomInset?: number;
   style?: StyleProp<ViewStyle>;
 }
@@ -16,7 +17,8 @@ interface StopMapProps {
 const SPAN_METERS = 260;
 
 /** A still map of the streets around one position. */
-export function StopMap({ coordinate, trail, bottomInset = 0, style }: StopMapProps): ReactNode {
+export function StopMap(props: StopMapProps): ReactNode {
+  const { coordinate, trail, topInset = 0, bottomInset = 0, style } = props;
   const { MapView } = useServices();
   const { latitude, longitude } = coordinate;
   const region = useMemo(
@@ -27,7 +29,7 @@ export function StopMap({ coordinate, trail, bottomInset = 0, style }: StopMapPr
     <MapView
       isStill
       region={region}
-      insets={{ top: 0, bottom: bottomInset }}
+      insets={{ top: topInset, bottom: bottomInset }}
       markers={[
         { id: 'position', coordinate, variant: 'position', accessibilityLabel: 'This place' },
       ]}

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { Formatter } from '../../core/format/formatter';
@@ -77,6 +77,14 @@ export function DayRouteView({ route, entrySummaries }: DayRouteViewProps): Reac
     showWholeRoute();
   }
 
+  const selectedIndex = stops.findIndex(({ id }) => id === selectedStopId);
+  useEffect(() => {
+    if (selectedIndex === -1 || isExpanded) return;
+    // scrollToIndex ignores the bottom padding, and would leave the row below the screen's edge.
+    const offset = listRef.current?.getLayout(selectedIndex)?.y ?? 0;
+    listRef.current?.scrollToOffset({ offset, animated: !isMotionReduced });
+  }, [selectedIndex, isExpanded, isMotionReduced]);
+
   function showWholeRoute(): void {
     setSelectedStopId(null);
     setRegion(getEnclosingRegion(coordinates));
@@ -93,7 +101,6 @@ export function DayRouteView({ route, entrySummaries }: DayRouteViewProps): Reac
     setSelectedStopId(stop.id);
     setRegion(getEnclosingRegion([stop.coordinate]));
     setIsExpanded(false);
-    scrollToStop(stop);
   }
 
   function selectPin(pinId: string): void {
@@ -103,11 +110,6 @@ export function DayRouteView({ route, entrySummaries }: DayRouteViewProps): Reac
     if (stop.id === selectedStopId) return openStop(stop);
     haptics.playSelection();
     setSelectedStopId(stop.id);
-    scrollToStop(stop);
-  }
-
-  function scrollToStop(stop: Stop): void {
-    listRef.current?.scrollToItem({ item: stop, animated: !isMotionReduced });
   }
 
   const isRouteCropped =

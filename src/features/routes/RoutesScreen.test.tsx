@@ -217,3 +217,12 @@ test('a day that failed to load can be retried', async () => {
 
   expect(await screen.findByText('Nothing recorded this day.')).toBeOnTheScreen();
 });
+
+test('stops on both sides of the antimeridian are both in view', async () => {
+  await insertStop('Taveuni', 5, { latitude: -16.8, longitude: 179.9 });
+  await insertStop('Qamea', 3, { latitude: -16.8, longitude: -179.9 });
+
+  await renderApp(services, '/routes');
+
+  expect(await screen.findAllByRole('button', { name: /^Stop \d/ })).toHaveLength(2);
+});

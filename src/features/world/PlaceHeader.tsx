@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   getVisitDurationMs,
   type PlacePhoto,
@@ -52,11 +53,15 @@ function VisitDate({ label, day }: { label: string; day: string }): ReactNode {
   );
 }
 
+/** Excludes the status bar. */
+export const PLACE_MAP_HEIGHT = 180;
+
 export function PlaceHeader({ place }: { place: PlaceVisits }): ReactNode {
   const { visits, photos } = place;
   const styles = useStyles();
   const { formatNumber, formatDuration } = useFormatter();
   const nowMs = useNowMs();
+  const insets = useSafeAreaInsets();
   const totalMs = useMemo(
     () => visits.reduce((sum, visit) => sum + getVisitDurationMs(visit, nowMs), 0),
     [visits, nowMs],
@@ -67,7 +72,12 @@ export function PlaceHeader({ place }: { place: PlaceVisits }): ReactNode {
 
   return (
     <View>
-      <StopMap coordinate={place.coordinate} bottomInset={RADII.sheet} style={styles.map} />
+      <StopMap
+        coordinate={place.coordinate}
+        topInset={insets.top}
+        bottomInset={RADII.sheet}
+        style={[styles.map, { height: insets.top + PLACE_MAP_HEIGHT + RADII.sheet }]}
+      />
       <View style={styles.sheet}>
         <View style={styles.titles}>
           <Text variant="display" role="heading" style={styles.name}>
@@ -96,7 +106,7 @@ export function PlaceHeader({ place }: { place: PlaceVisits }): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  map: { height: 232, marginBottom: -RADII.sheet },
+  map: { marginBottom: -RADII.sheet },
   sheet: {
     paddingTop: 22,
     gap: 16,

@@ -34,7 +34,7 @@ function listItems(places: WorldPlace[], region: MapRegion): PlaceListItem[] {
 
 function PlaceRow({ place }: { place: WorldPlace }): ReactNode {
   const { formatCount, formatDay } = useFormatter();
-  const lastMonth = `${formatDay(place.lastDay, 'monthName')} ${place.lastDay.slice(0, 4)}`;
+  const lastMonth = `${formatDay(place.lastDay, 'monthName')}\u00a0${place.lastDay.slice(0, 4)}`;
   return (
     <MapListRow
       title={place.displayName}

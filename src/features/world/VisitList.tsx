@@ -49,7 +49,12 @@ function VisitRow({ visit }: { visit: PlaceVisit }): ReactNode {
   );
 }
 
-export function VisitList({ place }: { place: PlaceVisits }): ReactNode {
+interface VisitListProps {
+  place: PlaceVisits;
+  onScroll: (offsetY: number) => void;
+}
+
+export function VisitList({ place, onScroll }: VisitListProps): ReactNode {
   const { formatDay } = useFormatter();
   const insets = useSafeAreaInsets();
   const items = useMemo(() => insertMonthHeadings(place.visits), [place.visits]);
@@ -67,6 +72,7 @@ export function VisitList({ place }: { place: PlaceVisits }): ReactNode {
           <VisitRow visit={item} />
         )
       }
+      onScroll={({ nativeEvent }) => onScroll(nativeEvent.contentOffset.y)}
       ListHeaderComponent={<PlaceHeader place={place} />}
       contentContainerStyle={{ paddingBottom: insets.bottom + 16 }}
     />

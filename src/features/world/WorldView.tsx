@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { FileStore } from '../../core/files/fileStore';
+import { toStorePath } from '../../core/files/paths';
 import type { Formatter } from '../../core/format/formatter';
 import { getEnclosingRegion, type MapRegion } from '../../core/geo/mapRegion';
 import { getZoomLevel } from '../../core/geo/mercator';
@@ -25,8 +27,8 @@ interface WorldViewProps {
   isPlusOwned: boolean;
 }
 
-const PANEL_HEIGHT = 166;
-const UPSELL_BAR_HEIGHT = 68;
+const PANEL_HEIGHT = 158;
+const UPSELL_BAR_HEIGHT = 76;
 /** Closer in, the 1:50m boundaries visibly miss the coast and the tint covers the whole map. */
 const MAX_TINT_ZOOM = 8;
 const MIN_CLUSTER_SPAN_METERS = 100;
@@ -44,10 +46,13 @@ function getFilterRegion(places: WorldPlace[], countryCode: string | null): MapR
     : getCountryRegion(countryCode, coordinates);
 }
 
-function toMarker(cluster: PlaceCluster): MapMarker {
+function toMarker(cluster: PlaceCluster, fileStore: FileStore): MapMarker {
   const { id, coordinate, kind: variant } = cluster;
   if (cluster.kind === 'place') {
-    return { id, coordinate, variant, accessibilityLabel: cluster.place.displayName };
+    const { displayName, thumbnailPath } = cluster.place;
+    const photoUri =
+      thumbnailPath === null ? undefined : fileStore.getUri(toStorePath(thumbnailPath));
+    return { id, coordinate, variant, photoUri, accessibilityLabel: displayName };
   }
   const label = String(cluster.placeCount);
   return { id, coordinate, variant, label, accessibilityLabel: `Group of ${label} places` };
@@ -68,7 +73,7 @@ function listTotals(summary: PlacesSummary, isAllTime: boolean, formatter: Forma
 }
 
 export function WorldView({ world, isPlusOwned }: WorldViewProps): ReactNode {
-  const { MapView, haptics } = useServices();
+  const { MapView, fileStore, haptics } = useServices();
   const formatter = useFormatter();
   const layout = usePanelLayout(PANEL_HEIGHT + (isPlusOwned ? 0 : UPSELL_BAR_HEIGHT));
   const [isExpanded, setIsExpanded] = useState(false);
@@ -133,7 +138,7 @@ export function WorldView({ world, isPlusOwned }: WorldViewProps): ReactNode {
         region={region}
         insets={layout.mapInsets}
         polygons={polygons}
-        markers={clusters.map(toMarker)}
+        markers={clusters.map((cluster) => toMarker(cluster, fileStore))}
         onMarkerPress={openCluster}
         onRegionChange={setVisibleRegion}
         accessibilityLabel="Map of your places"

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import { Text } from '../Text';
 import { MIN_TOUCH_SIZE, RADII, useColors } from '../theme';
 import { useMapColors } from './mapColors';
@@ -7,16 +7,20 @@ import { useMapColors } from './mapColors';
 interface MarkerViewProps {
   variant: 'position' | 'place' | 'stop' | 'cluster';
   label?: string;
+  photoUri?: string;
   isSelected?: boolean;
+  onPhotoLoad?: () => void;
 }
 
+const PHOTO_SIZE = 42;
 const HALO_MARGIN = 13;
 const SHADOW_MARGIN = 5;
 
-function getBodySize({ variant, label = '', isSelected }: MarkerViewProps): {
+function getBodySize({ variant, label = '', photoUri, isSelected }: MarkerViewProps): {
   width: number;
   height: number;
 } {
+  if (photoUri !== undefined) return { width: PHOTO_SIZE, height: PHOTO_SIZE };
   if (variant === 'stop') {
     const height = isSelected ? 38 : 32;
     return { width: height + Math.max(0, label.length - 2) * 7, height };
@@ -38,7 +42,7 @@ export function getMarkerSize(props: MarkerViewProps): { width: number; height: 
 }
 
 export function MarkerView(props: MarkerViewProps): ReactNode {
-  const { variant, label, isSelected } = props;
+  const { variant, label, photoUri, isSelected, onPhotoLoad } = props;
   const colors = useColors();
   const mapColors = useMapColors();
   const hasHalo = variant === 'position' || isSelected;
@@ -54,6 +58,16 @@ export function MarkerView(props: MarkerViewProps): ReactNode {
       style={[styles.pill, getMarkerSize(props), hasHalo && { backgroundColor: mapColors.halo }]}
     >
       <View style={[styles.pill, styles.body, getBodySize(props), bodyColors]}>
+        {photoUri !== undefined && (
+          // A fade would be caught halfway when Android draws the marker into a bitmap.
+          <Image
+            aria-hidden
+            source={{ uri: photoUri }}
+            fadeDuration={0}
+            onLoad={onPhotoLoad}
+            style={styles.photo}
+          />
+        )}
         {label !== undefined && (
           <Text variant="button" color="onAccent" allowFontScaling={false} style={styles.label}>
             {label}
@@ -67,5 +81,6 @@ export function MarkerView(props: MarkerViewProps): ReactNode {
 const styles = StyleSheet.create({
   pill: { borderRadius: RADII.full, alignItems: 'center', justifyContent: 'center' },
   body: { borderWidth: 2.5 },
+  photo: { width: '100%', height: '100%', borderRadius: PHOTO_SIZE / 2 },
   label: { fontSize: 13, lineHeight: 16 },
 });

@@ -23,6 +23,26 @@ export const states: ScreenState[] = [
     },
   },
   {
+    name: 'routes-round-trip',
+    async setUp(app) {
+      await openRoutes(app);
+      await app.tap('Previous day');
+      await app.waitForText('Bolhão Food Market');
+    },
+  },
+  {
+    name: 'routes-stops-without-points',
+    async setUp(app) {
+      await openRoutes(app);
+      await app.page.evaluate(() =>
+        window.preview.db
+          .deleteFrom('points')
+          .execute()
+          .then(() => undefined),
+      );
+    },
+  },
+  {
     name: 'routes-calendar',
     async setUp(app) {
       await openRoutes(app);

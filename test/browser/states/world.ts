@@ -21,6 +21,21 @@ export const states: ScreenState[] = [
       await app.waitForText('Last 30 days');
     },
   },
+  {
+    name: 'world-no-recent-places',
+    async setUp(app) {
+      await app.open({ path: '/world' });
+      await app.page.evaluate(() => window.preview.advanceClock(40 * 24 * 3_600_000));
+      await app.waitForText('No recent places');
+    },
+  },
+  {
+    name: 'world-zoomed-in',
+    async setUp(app) {
+      await app.open({ path: '/world' });
+      await app.tap('Group of 5 places');
+    },
+  },
   { name: 'world-plus', setUp: openWorldWithPlus },
   {
     name: 'world-country-filter',
