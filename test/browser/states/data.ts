@@ -140,7 +140,7 @@ export const states: ScreenState[] = [
       await app.tap('Choose backup');
       await app.tap('Replace my journal');
       await app.waitForText('Your journal has been restored.');
-      await app.waitForText('Bolhão Food Market');
+      await app.waitForText('Crystal Palace Gardens');
     },
   },
   {
