@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getCountryName } from '../../core/geo/countryNames';
 import type { StopDetail } from '../../core/stops/loadStopDetail';
 import type { Stop } from '../../core/stops/stop';
@@ -34,6 +35,7 @@ function formatAddress({ displayName, street, locality, countryCode }: Stop): st
 export function StopHeader({ detail, mapHeight, onOpenSheet }: StopHeaderProps): ReactNode {
   const { stop, visitCount } = detail;
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const formatter = useFormatter();
   const hasName = (stop.placeName ?? stop.street ?? stop.locality) !== null;
   const details = [formatAddress(stop), !hasName && 'No name yet'].filter(Boolean).join(' · ');
@@ -42,6 +44,7 @@ export function StopHeader({ detail, mapHeight, onOpenSheet }: StopHeaderProps):
     <View>
       <StopMap
         coordinate={stop.coordinate}
+        topInset={insets.top}
         bottomInset={RADII.sheet}
         style={{ height: mapHeight + RADII.sheet }}
       />

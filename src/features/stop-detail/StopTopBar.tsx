@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../ui/IconButton';
 import { navigateBack } from '../../ui/navigateBack';
 import { Text } from '../../ui/Text';
-import { createThemedStyles } from '../../ui/theme';
+import { createThemedStyles, MIN_TOUCH_SIZE } from '../../ui/theme';
 
 /** Excludes the status bar. */
 export const TOP_BAR_HEIGHT = 60;
@@ -17,7 +17,7 @@ interface StopTopBarProps {
   title: string;
   /** True when the map has scrolled away. The bar then has a background and shows `title`. */
   isOpaque: boolean;
-  onOpenMenu: () => void;
+  onOpenMenu?: () => void;
 }
 
 export function StopTopBar({ title, isOpaque, onOpenMenu }: StopTopBarProps): ReactNode {
@@ -38,7 +38,16 @@ export function StopTopBar({ title, isOpaque, onOpenMenu }: StopTopBarProps): Re
           {title}
         </Text>
       )}
-      <IconButton icon={Ellipsis} label="Edit stop" variant={buttonVariant} onPress={onOpenMenu} />
+      {onOpenMenu ? (
+        <IconButton
+          icon={Ellipsis}
+          label="Edit stop"
+          variant={buttonVariant}
+          onPress={onOpenMenu}
+        />
+      ) : (
+        <View style={styles.spacer} />
+      )}
     </View>
   );
 }
@@ -65,4 +74,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.background,
   },
   title: { flex: 1 },
+  spacer: { width: MIN_TOUCH_SIZE },
 }));
