@@ -55,7 +55,7 @@ function createState(
   };
 }
 
-export const PHOTO_IMPORT_STATES: ScreenState[] = [
+export const states: ScreenState[] = [
   createState('range', openRange, 'Find photos'),
   createState(
     'locked-range',
