@@ -37,6 +37,7 @@ export function createFakeServices(dependencies: FakeDependencies) {
     clock,
     locale: { getSettings: () => FAKE_LOCALE },
     haptics: { playSelection: () => undefined, playSuccess: () => undefined },
+    screenWakeLock: { acquire: () => () => undefined },
     locationTracker: createFakeLocationTracker(dependencies),
     permissions: createFakePermissions(),
     placeNamer: createFakePlaceNamer(),

@@ -21,6 +21,7 @@ import type { LocationTracker } from '../core/tracking/locationTracker';
 import type { Permissions } from '../core/tracking/permissions';
 import type { Haptics } from './haptics';
 import type { MapViewProps } from './mapViewProps';
+import type { ScreenWakeLock } from './screenWakeLock';
 import type { TimePickerProps } from './timePickerProps';
 import type { VideoPlayerProps } from './videoPlayerProps';
 
@@ -31,6 +32,7 @@ export interface AppServices {
   clock: Clock;
   locale: LocaleSource;
   haptics: Haptics;
+  screenWakeLock: ScreenWakeLock;
   locationTracker: LocationTracker;
   permissions: Permissions;
   placeNamer: PlaceNamer;

@@ -1,12 +1,13 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
 import { navigateBack } from './navigateBack';
 import { Screen } from './Screen';
 import { Text } from './Text';
-import { SCREEN_MARGIN } from './theme';
+import { SCREEN_MARGIN, useColors } from './theme';
 
 interface FormScreenProps {
   title: string;
@@ -18,27 +19,41 @@ interface FormScreenProps {
 
 /** A pushed screen: back button, large title, scrolling content and a fixed footer. */
 export function FormScreen({ title, description, footer, children }: FormScreenProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const { background } = useColors();
+  const [footerHeight, setFooterHeight] = useState(0);
+
   return (
     <Screen>
-      <KeyboardAvoidingView behavior="padding" style={styles.container}>
-        <IconButton icon={ChevronLeft} label="Back" onPress={navigateBack} style={styles.back} />
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          <View style={styles.titles}>
-            <Text variant="display" role="heading">
-              {title}
-            </Text>
-            {description !== undefined && <Text color="textSecondary">{description}</Text>}
+      <IconButton icon={ChevronLeft} label="Back" onPress={navigateBack} style={styles.back} />
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight + SCREEN_MARGIN}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        <View style={styles.titles}>
+          <Text variant="display" role="heading">
+            {title}
+          </Text>
+          {description !== undefined && <Text color="textSecondary">{description}</Text>}
+        </View>
+        {children}
+      </KeyboardAwareScrollView>
+      {Boolean(footer) && (
+        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+          <View
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            style={[styles.footer, { backgroundColor: background }]}
+          >
+            {footer}
           </View>
-          {children}
-        </ScrollView>
-        {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
-      </KeyboardAvoidingView>
+        </KeyboardStickyView>
+      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1 },
   back: { marginLeft: 6, marginTop: 4 },
   content: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 24, gap: 20 },
   titles: { gap: 4 },
