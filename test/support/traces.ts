@@ -64,7 +64,12 @@ export function deliverEvents(
 }
 
 export function listStopRows({ db }: RecordingContext) {
-  return db.selectFrom('stops').selectAll().orderBy('arrived_at').execute();
+  return db
+    .selectFrom('stops')
+    .selectAll()
+    .orderBy('arrived_at')
+    .orderBy('departed_at', (order) => order.asc().nullsLast())
+    .execute();
 }
 
 export async function listStopRanges(journal: RecordingContext) {

@@ -46,8 +46,8 @@ export interface Cluster {
   minDurationMs: number;
   /** The first `visit_arrival`. */
   visitArrivalMs: number | null;
-  /** The first `user_presence`. Such a cluster is a stop whatever its duration. */
-  userPresenceMs: number | null;
+  /** The times of `user_presence`. A cluster with one is a stop whatever its duration. */
+  userPresenceTimes: number[];
   /** The event that announced the departure, until a point confirms or contradicts it. */
   exit: { kind: 'visit_departure' | 'region_exit'; recordedAtMs: number } | null;
 }
@@ -67,7 +67,7 @@ export function createCluster(point: LocationPoint, minDurationMs: number): Clus
     inaccuratePoint: null,
     minDurationMs,
     visitArrivalMs: null,
-    userPresenceMs: null,
+    userPresenceTimes: [],
     exit: null,
   };
 }
@@ -104,11 +104,15 @@ export function getDistanceAfterStayMeters(
   return getDistanceMeters(toCoordinate(cluster, centroid), coordinate);
 }
 
+export function isConfirmedByUser(cluster: Cluster): boolean {
+  return cluster.userPresenceTimes.length > 0;
+}
+
 /** Whether the cluster is known to be a stay without counting the gap after it. */
 export function hasStayed(cluster: Cluster): boolean {
   return (
     cluster.visitArrivalMs !== null ||
-    cluster.userPresenceMs !== null ||
+    isConfirmedByUser(cluster) ||
     cluster.lastMs - cluster.firstMs >= cluster.minDurationMs
   );
 }
@@ -181,7 +185,7 @@ export function mergeClusters(target: Cluster, source: Cluster): void {
   for (const cell of cellsByLastTime) {
     addToCell(target, { ...cell, ...toOffset(target, toCoordinate(source, cell)) });
   }
-  target.userPresenceMs ??= source.userPresenceMs;
+  target.userPresenceTimes.push(...source.userPresenceTimes);
   target.exit = source.exit;
   target.lastAccuracyMeters = source.lastAccuracyMeters;
   target.inaccuratePoint = source.inaccuratePoint;

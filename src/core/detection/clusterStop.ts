@@ -2,6 +2,7 @@ import { MINUTE_MS } from '../time/durations';
 import {
   getLastCell,
   getOffsetDistanceMeters,
+  isConfirmedByUser,
   toCoordinate,
   type Cell,
   type Cluster,
@@ -50,12 +51,8 @@ function getCoreInterval(cluster: Cluster, median: Offset): { startMs: number; e
     endMs = Math.max(endMs, cell.lastMs);
   }
   return {
-    startMs: Math.min(
-      startMs,
-      cluster.visitArrivalMs ?? startMs,
-      cluster.userPresenceMs ?? startMs,
-    ),
-    endMs: Math.max(endMs, cluster.userPresenceMs ?? endMs),
+    startMs: Math.min(startMs, cluster.visitArrivalMs ?? startMs, ...cluster.userPresenceTimes),
+    endMs: Math.max(endMs, ...cluster.userPresenceTimes),
   };
 }
 
@@ -69,13 +66,13 @@ function isPassThrough(cluster: Cluster): boolean {
 
 /** Returns the stop that `cluster` represents, or null if the device only passed through it. */
 export function toStop(cluster: Cluster): ClosedStop | null {
-  const isConfirmedByUser = cluster.userPresenceMs !== null;
-  if (!isConfirmedByUser && cluster.lastMs - cluster.firstMs < cluster.minDurationMs) return null;
+  const isConfirmed = isConfirmedByUser(cluster);
+  if (!isConfirmed && cluster.lastMs - cluster.firstMs < cluster.minDurationMs) return null;
 
   const median = getMedianOffset(cluster);
   const core = getCoreInterval(cluster, median);
   const isCoreSufficient = core.endMs - core.startMs >= cluster.minDurationMs;
-  if (!isCoreSufficient && !isConfirmedByUser && isPassThrough(cluster)) return null;
+  if (!isCoreSufficient && !isConfirmed && isPassThrough(cluster)) return null;
 
   const radiusMeters = getWeightedQuantile(cluster, RADIUS_QUANTILE, (cell) =>
     getOffsetDistanceMeters(cell, median),
@@ -85,5 +82,6 @@ export function toStop(cluster: Cluster): ClosedStop | null {
     radiusMeters: Math.round(Math.max(MIN_RADIUS_METERS, radiusMeters)),
     arrivedAtMs: isCoreSufficient ? core.startMs : cluster.firstMs,
     departedAtMs: isCoreSufficient ? core.endMs : cluster.lastMs,
+    userPresenceTimes: cluster.userPresenceTimes,
   };
 }

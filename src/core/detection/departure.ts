@@ -33,6 +33,11 @@ export function estimateDepartureMs(cluster: Cluster, next: LocationPoint): numb
   if (exit?.kind === 'visit_departure') return lastMs;
 
   const distanceMeters = getLastPositionDistanceMeters(cluster, next);
+  if (exit !== null && distanceMeters > MAX_LOCAL_TRIP_METERS) {
+    // A phone that was in flight mode or underground reports the exit only at the other end.
+    const departureMs = subtractTravelTime(cluster, next.recordedAtMs, distanceMeters);
+    return Math.max(lastMs, Math.min(departureMs, exit.recordedAtMs - REGION_EXIT_DELAY_MS));
+  }
   if (exit !== null) {
     const walkStartMs = next.recordedAtMs - getWalkingMs(distanceMeters);
     const earliestMs = Math.max(lastMs, exit.recordedAtMs - REGION_EXIT_DELAY_MS);

@@ -88,6 +88,10 @@ describe('gaps', () => {
     expect(detectRanges([...takeOff, ...landing])).toEqual([]);
   });
 
+  test('the first point after a flight closes the stop at the airport', () => {
+    expect(detectRanges([...createStay(0, 40), createPoint(200, 1_200_000)])).toEqual([[0, 40]]);
+  });
+
   test('20 minutes in a tunnel are no stop', () => {
     const points = [
       createPoint(0),
@@ -263,6 +267,11 @@ describe('visits and region exits', () => {
   test('a region exit that a fix contradicts does not close the stop', () => {
     const falseExit = [createMarker('region_exit', 30), createPoint(30.1, 20)];
     expect(detectRanges([createPoint(0), ...falseExit])).toEqual([[0, null]]);
+  });
+
+  test('a region exit that is reported after a flight does not extend the stop', () => {
+    const landing = [createMarker('region_exit', 200), createPoint(200, 1_200_000)];
+    expect(detectRanges([...createStay(0, 40), ...landing])).toEqual([[0, 40]]);
   });
 
   test('a walk that is reported only by late region exits is no stop', () => {

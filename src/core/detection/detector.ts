@@ -60,7 +60,7 @@ function observePresence(state: DetectorState, marker: MarkerObservation): void 
   resolveExit(state, point);
   const cluster = acceptPoint(state, point);
   if (marker.kind === 'visit_arrival') cluster.visitArrivalMs ??= marker.recordedAtMs;
-  else cluster.userPresenceMs ??= marker.recordedAtMs;
+  else cluster.userPresenceTimes.push(marker.recordedAtMs);
 }
 
 function observeDeparture(state: DetectorState, marker: MarkerObservation): void {

@@ -45,6 +45,8 @@ export interface DetectedStop {
   arrivedAtMs: number;
   /** Null while the device is still there. */
   departedAtMs: number | null;
+  /** The times of the `user_presence` markers within the stop. */
+  userPresenceTimes?: number[];
 }
 
 export interface ClosedStop extends DetectedStop {

@@ -1,5 +1,5 @@
-import { SECOND_MS } from '../time/durations';
-import { getCentroidDistanceMeters } from './cluster';
+import { MINUTE_MS, SECOND_MS } from '../time/durations';
+import { getCentroidDistanceMeters, isConfirmedByUser } from './cluster';
 import { toStop } from './clusterStop';
 import { finishDetection } from './detector';
 import type { DetectorState } from './detectorState';
@@ -8,12 +8,15 @@ import { applySilence, clearExit, confirmExit, rejoinPrevious } from './transiti
 
 /** A faster exit from a stop is a jump of the fix until another point confirms it. */
 const MAX_EXIT_METERS_PER_SECOND = 70;
+/** After a gap of this length any speed is plausible. */
+const MIN_FLIGHT_MS = 20 * MINUTE_MS;
 
 function isPlausibleExit({ cluster, unconfirmedExit }: DetectorState): boolean {
   if (cluster === null || unconfirmedExit === null) return false;
-  const gapSeconds = (unconfirmedExit.recordedAtMs - cluster.lastMs) / SECOND_MS;
+  const gapMs = unconfirmedExit.recordedAtMs - cluster.lastMs;
+  if (gapMs >= MIN_FLIGHT_MS) return true;
   const distanceMeters = getCentroidDistanceMeters(cluster, unconfirmedExit);
-  return distanceMeters <= gapSeconds * MAX_EXIT_METERS_PER_SECOND;
+  return distanceMeters <= (gapMs / SECOND_MS) * MAX_EXIT_METERS_PER_SECOND;
 }
 
 /**
@@ -28,7 +31,7 @@ export function listProvisionalStops(state: DetectorState, nowMs: number): Detec
   const isPresent = copy.cluster !== null && applySilence(copy, copy.cluster, nowMs);
   rejoinPrevious(copy);
   const { cluster } = copy;
-  const isTracked = copy.coverage !== 'off' || cluster?.userPresenceMs !== null;
+  const isTracked = copy.coverage !== 'off' || (cluster !== null && isConfirmedByUser(cluster));
   const openStop = cluster && isPresent && isTracked ? toStop(cluster) : null;
   if (openStop === null) return finishDetection(copy);
 

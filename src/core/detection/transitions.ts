@@ -7,6 +7,7 @@ import {
   getCentroidDistanceMeters,
   getDistanceAfterStayMeters,
   hasStayed,
+  isConfirmedByUser,
   mergeClusters,
   refinesLastPosition,
   toCoordinate,
@@ -72,7 +73,7 @@ export function rejoinPrevious(state: DetectorState): void {
 /** Returns the longest gap across which evidence `distanceMeters` away relates to `cluster`. */
 function getMaxGapMs(state: DetectorState, cluster: Cluster, distanceMeters: number): number {
   if (!isSilenceEvidence(state)) {
-    return cluster.userPresenceMs === null ? MAX_UNRECORDED_GAP_MS : STOP_TIMEOUT_MS;
+    return isConfirmedByUser(cluster) ? STOP_TIMEOUT_MS : MAX_UNRECORDED_GAP_MS;
   }
   if (cluster.exit?.kind === 'visit_departure') return MAX_REJOIN_GAP_MS;
   const canExtend = distanceMeters <= STOP_RADIUS_METERS || cluster.exit !== null;

@@ -1,4 +1,4 @@
-import { COORDINATE_A, COORDINATE_B } from '../../../test/support/factories';
+import { COORDINATE_A, COORDINATE_B, insertStopRow } from '../../../test/support/factories';
 import {
   createPoint,
   createRecordingJournal,
@@ -104,6 +104,32 @@ test('a stop that the user ended stays ended while they remain there', async () 
   await endOpenStop(journal);
   await deliverEvents(journal, createStay(21, 60));
   expect(await listStopRanges(journal)).toEqual([[0, 20]]);
+});
+
+test('ending a stop that no point supports opens no second stop', async () => {
+  const journal = await createRecordingJournal();
+  await insertStopRow(journal.db, {
+    source: 'manual',
+    arrivedAtMs: toEpochMs(-60),
+    departedAtMs: null,
+  });
+  await refreshStops(journal);
+  await endOpenStop(journal);
+  expect(await listStopRanges(journal)).toEqual([[-60, 0]]);
+});
+
+test('a short manual stop beside the one that the user ended is closed by the departure', async () => {
+  const journal = await createJournalWithManualStop('background');
+  await deliverEvents(journal, createStay(1, 60));
+  await endOpenStop(journal);
+  journal.clock.setNowMs(toEpochMs(62));
+  await addStopHere(journal, toPosition(70));
+  await deliverEvents(journal, createStay(63, 80, 900));
+  expect(await listStopRanges(journal)).toEqual([
+    [0, 60],
+    [62, 62],
+    [63, null],
+  ]);
 });
 
 test('an invalid coordinate is refused', async () => {

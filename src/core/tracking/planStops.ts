@@ -42,6 +42,10 @@ export function isAtSamePosition(first: Coordinate, second: Coordinate): boolean
 /** Whether the user has already created, edited or deleted the stop that `detected` describes. */
 function isClaimedBy(detected: DetectedStop, reserved: ReservedInterval): boolean {
   if (reserved.isImported) return false;
+  const { userPresenceTimes = [] } = detected;
+  if (userPresenceTimes.some((atMs) => atMs >= reserved.startMs && atMs <= reserved.endMs)) {
+    return true;
+  }
   if (reserved.coordinate && !isAtSamePosition(reserved.coordinate, detected.coordinate)) {
     return false;
   }

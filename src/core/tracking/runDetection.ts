@@ -115,5 +115,10 @@ export async function runDetection(context: RecordingContext): Promise<void> {
   await runInTransaction(context.db, (trx) =>
     markUserPresence(trx, undetectedOpenStop, context.clock.getNowMs()),
   );
+  if ((await replayAndSave(context)) === null) return;
+
+  // A stop that the detector still cannot follow must not block every later stop.
+  const openStop = await findOpenStop(context.db);
+  if (openStop !== null) await closeStop(context, openStop, context.clock.getNowMs());
   await replayAndSave(context);
 }

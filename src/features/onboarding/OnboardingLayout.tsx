@@ -35,7 +35,7 @@ export function OnboardingLayout({ step, onBack, children }: OnboardingLayoutPro
           )}
         </View>
         <Animated.View entering={FadeIn.duration(200)} style={styles.copy}>
-          <Text variant="display" role="heading">
+          <Text variant="display" role="heading" style={styles.title}>
             {title}
           </Text>
           {banner && <Banner {...banner} />}
@@ -77,6 +77,7 @@ const useStyles = createThemedStyles((colors) => ({
     gap: 18,
     backgroundColor: colors.background,
   },
+  title: { maxWidth: 270 },
   footer: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 8, paddingBottom: 12, gap: 4 },
   dots: { flexDirection: 'row', justifyContent: 'center', gap: 6, marginBottom: 12 },
   dot: { width: 6, height: 6, borderRadius: RADII.full, backgroundColor: colors.border },
