@@ -89,7 +89,7 @@ test('saves the moment that the user chose', async () => {
 
   await pressButton('Time: Today, 13:00');
   await fireEvent.press(await screen.findByRole('radio', { name: 'Today' }));
-  await pressButton(/Saturday,? 2 May/);
+  await fireEvent.press(await screen.findByRole('radio', { name: /Saturday,? 2 May/ }));
   await pressButton('Done');
   await saveEntry();
 

@@ -17,6 +17,8 @@ import { Touchable } from '../../ui/Touchable';
 
 /** Without the top inset. */
 export const TOP_BAR_HEIGHT = 60;
+/** The largest scale at which both titles fit in that height. */
+const TOP_BAR_MAX_FONT_SCALE = 1.4;
 
 interface BarButtonProps {
   icon: IconGlyph;
@@ -53,10 +55,21 @@ export function ViewerTopBar({ entry, placeName, onEdit }: TopBarProps): ReactNo
       <View style={[styles.row, { minHeight: TOP_BAR_HEIGHT }]}>
         <BarButton icon={X} label="Close" onPress={navigateBack} />
         <View style={styles.titles}>
-          <Text variant="heading" role="heading" numberOfLines={1} style={styles.primaryText}>
+          <Text
+            variant="heading"
+            role="heading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={TOP_BAR_MAX_FONT_SCALE}
+            style={styles.primaryText}
+          >
             {placeName ?? 'Between stops'}
           </Text>
-          <Text variant="caption" numberOfLines={1} style={styles.secondaryText}>
+          <Text
+            variant="caption"
+            numberOfLines={1}
+            maxFontSizeMultiplier={TOP_BAR_MAX_FONT_SCALE}
+            style={styles.secondaryText}
+          >
             {formatRelativeDay(entry.day, 'short')}, {formatTime(entry.time)}
           </Text>
         </View>
