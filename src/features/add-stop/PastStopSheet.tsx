@@ -74,7 +74,7 @@ export function PastStopSheet(props: PastStopSheetProps): ReactNode {
       />
       <TextField
         label="Name (optional)"
-        placeholder="What do you call this place?"
+        placeholder="Home, Work…"
         value={name}
         autoCapitalize="words"
         returnKeyType="done"

@@ -48,7 +48,7 @@ function SplitPreview({ detail, splitAtMs, endMs }: SplitPreviewProps): ReactNod
           <Text variant="caption">{formatEntryCount(earlierEntryCount)}</Text>
         </View>
         <View style={[styles.part, styles.laterPart]}>
-          <Text variant="button" color="route">
+          <Text variant="button" color="route" style={styles.laterSpan}>
             {formatStopSpan(formatter, { ...stop, arrival: splitTime }, stop.day)}
           </Text>
           <Text variant="caption">{formatEntryCount(entries.length - earlierEntryCount)}</Text>
@@ -123,6 +123,7 @@ const useStyles = createThemedStyles((colors) => {
     earlierBar: { ...bar, backgroundColor: colors.accent },
     laterBar: { ...bar, backgroundColor: colors.route },
     part: { flex: 1 },
+    laterSpan: { textAlign: 'right' },
     laterPart: { alignItems: 'flex-end' },
   };
 });

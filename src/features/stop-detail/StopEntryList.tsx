@@ -72,8 +72,7 @@ export function StopEntryList(props: StopEntryListProps): ReactNode {
           <EntryGroupView group={group} variant="detail" highlightedEntryId={highlightedEntryId} />
         </View>
       )}
-      // The first entry is visible below the header without scrolling.
-      initialScrollIndex={highlightedIndex > 0 ? highlightedIndex : undefined}
+      initialScrollIndex={highlightedIndex >= 0 ? highlightedIndex : undefined}
       initialScrollIndexParams={{ viewOffset: -topInset }}
       ListHeaderComponent={header}
       ListEmptyComponent={NoEntries}

@@ -51,5 +51,5 @@ const useStyles = createThemedStyles((colors) => ({
     flexWrap: 'wrap',
     gap: 8,
   },
-  button: { flexGrow: 1 },
+  button: { flexGrow: 1, paddingHorizontal: 12 },
 }));
