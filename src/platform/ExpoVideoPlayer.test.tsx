@@ -7,9 +7,7 @@ jest.mock('expo-video', () => ({ useVideoPlayer: jest.fn(), VideoView: () => nul
 async function renderPlayer() {
   const player = {
     play: jest.fn(),
-    addListener: jest.fn((_event: string, _listener: (payload: object) => void) => ({
-      remove: jest.fn(),
-    })),
+    addListener: jest.fn().mockReturnValue({ remove: jest.fn() }),
   };
   jest.mocked(useVideoPlayer).mockImplementation((_source, setUp) => {
     setUp?.(player as never);

@@ -23,9 +23,7 @@ function mockNativePlayer() {
     seekTo: jest.fn(async () => undefined),
     remove: jest.fn(),
     release: jest.fn(),
-    addListener: jest.fn((_event: string, _listener: (status: Partial<AudioStatus>) => void) => ({
-      remove: jest.fn(),
-    })),
+    addListener: jest.fn().mockReturnValue({ remove: jest.fn() }),
     emitStatus(status: Partial<AudioStatus>) {
       player.isLoaded = status.isLoaded ?? true;
       player.addListener.mock.calls[0]![1]({ ...PLAYING_STATUS, ...status });

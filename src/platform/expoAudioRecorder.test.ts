@@ -39,11 +39,7 @@ function mockNativeRecorder() {
     }),
     release: jest.fn(),
     getStatus: () => state,
-    addListener: jest.fn(
-      (_event: string, _listener: (status: Partial<RecordingStatus>) => void) => ({
-        remove: jest.fn(),
-      }),
-    ),
+    addListener: jest.fn().mockReturnValue({ remove: jest.fn() }),
     /** Sets the state and lets the adapter poll it once. */
     reportState(nextState: Partial<RecorderState>) {
       state = nextState;

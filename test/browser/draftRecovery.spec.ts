@@ -10,6 +10,8 @@ test('a draft with a photo is offered again after the app restarts', async ({ pa
   await expect(app.getControl('Remove photo 1')).toBeVisible();
   await expect(app.getControl('Save')).toBeEnabled();
 
+  // The preview's database reaches browser storage on an interval.
+  await page.evaluate(() => window.preview.services.sqlite.saveAll());
   await page.goto('/');
   await app.tap('Continue');
 

@@ -52,6 +52,20 @@ describe('photos', () => {
     );
   });
 
+  test('stay saved when labelling fails', async () => {
+    services.photoLabeler.setIsFailing(true);
+    await addDogPhoto();
+    await screen.findByLabelText('Remove photo 1');
+
+    await saveEntry();
+
+    await waitFor(async () =>
+      expect(await services.db.selectFrom('entries').select('label_state').execute()).toEqual([
+        { label_state: 'failed' },
+      ]),
+    );
+  });
+
   test('are deleted with a discarded draft', async () => {
     await addDogPhoto();
     await screen.findByLabelText('Remove photo 1');
