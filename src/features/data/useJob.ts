@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import type { JobOptions, JobProgress } from '../../core/storage/job';
+import { useScreenWakeLock } from '../../services/useScreenWakeLock';
 
 export type JobState<Phase extends string, Result> =
   | { status: 'idle' | 'failed' }
@@ -41,6 +42,8 @@ export function useJob<Phase extends string, Input, Result>(
     // The input can hold a password.
     gcTime: 0,
   });
+
+  useScreenWakeLock(mutation.isPending);
 
   function getState(): JobState<Phase, Result> {
     if (mutation.isPending) return { status: 'running', progress };
