@@ -28,9 +28,9 @@ const VISITS: Visit[] = [
   [26, 10, 39.6052, -9.0853, ['sunset', 'beach', 'dog']],
   [26, 14, 39.6012, -9.0712, ['coffee', 'pastries']],
   [25, 11, 39.3622, -9.1571, ['pastries', 'town', 'flowers']],
-  [19, 9, 41.7286, -8.1626, ['mountains', 'flowers', 'dog']],
+  [19, 9, 41.7286, -8.1626, ['dog', 'flowers', 'mountains']],
   [19, 13, 41.7631, -8.1942, ['dog', 'mountains']],
-  [12, 11, 40.6413, -8.6537, ['town', 'coffee', 'pastries']],
+  [12, 11, 40.6413, -8.6537, ['coffee', 'town', 'pastries']],
   [12, 16, 40.6135, -8.7531, ['beach', 'dog', 'beach']],
   [12, 19, 40.6428, -8.7478, ['flowers', 'sunset']],
 ];

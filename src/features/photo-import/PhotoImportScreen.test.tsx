@@ -129,7 +129,7 @@ test('the switch defers the lookups of the imported places', async () => {
 test('a cancelled import can be continued', async () => {
   const { imageProcessor } = await openScreen();
   const { createJpeg } = imageProcessor;
-  const copyStart = Promise.withResolvers<void>();
+  const copyStart = Promise.withResolvers<undefined>();
   const createJpegSpy = jest
     .spyOn(imageProcessor, 'createJpeg')
     .mockImplementationOnce((uri, options) =>
@@ -139,7 +139,7 @@ test('a cancelled import can be continued', async () => {
   await waitFor(() => expect(createJpegSpy).toHaveBeenCalled());
 
   await pressButton('Cancel import');
-  copyStart.resolve();
+  copyStart.resolve(undefined);
   expect(await screen.findByText(/^Added 1 photo and 1 stop so far/)).toBeVisible();
   await pressButton('Import the rest');
 

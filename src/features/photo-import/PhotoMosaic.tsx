@@ -45,7 +45,7 @@ export function PhotoMosaic({ photos }: { photos: readonly PhotoAsset[] }): Reac
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  mosaic: { aspectRatio: 5 / 3, gap: 2 },
+  mosaic: { aspectRatio: 15 / 8, gap: 2 },
   row: { flex: 1, flexDirection: 'row', gap: 2 },
   tile: { flex: 1, backgroundColor: colors.surfaceMuted },
 }));
