@@ -3,7 +3,8 @@ import type { LocationPoint } from '../../src/core/detection/observation';
 import { recordCoverage, recordPoints } from '../../src/core/tracking/recordPoints';
 import type { FakeClock } from '../fakes/fakeClock';
 
-const DEFAULT_BATCH_SIZE = 25;
+/** One minute of fixes at 1 Hz. */
+const DEFAULT_BATCH_SIZE = 60;
 
 /**
  * Passes points in ascending time order through the app's recording code, with background

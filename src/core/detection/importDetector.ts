@@ -2,7 +2,7 @@ import { finishDetection, observe } from './detector';
 import { createDetectorState, takeSettledStops } from './detectorState';
 import type { ClosedStop, LocationPoint } from './observation';
 
-export interface ImportDetector {
+interface ImportDetector {
   /** Returns the stops that `point` completes. A point not later than the last one is ignored. */
   addPoint(point: LocationPoint): ClosedStop[];
   /** Returns the remaining stops. */

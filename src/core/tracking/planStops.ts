@@ -16,7 +16,7 @@ export interface ReservedInterval extends Interval {
 }
 
 /** A stored stop that detection created and may change. */
-export interface AutomaticStop extends Interval {
+interface AutomaticStop extends Interval {
   coordinate: Coordinate;
 }
 
