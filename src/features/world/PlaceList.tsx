@@ -8,7 +8,7 @@ import type { WorldPlace } from '../../core/world/loadWorld';
 import { useFormatter } from '../../services/LocaleContext';
 import { IconBadge } from '../../ui/IconBadge';
 import { Text } from '../../ui/Text';
-import { RADII, SCREEN_MARGIN } from '../../ui/theme';
+import { RADII, SCREEN_MARGIN, useColors } from '../../ui/theme';
 import { Thumbnail } from '../entries/Thumbnail';
 import { MapListRow } from '../map/MapListRow';
 import { formatLocality } from './formatLocality';
@@ -59,6 +59,7 @@ export function PlaceList({
   header,
   bottomPadding,
 }: PlaceListProps): ReactNode {
+  const colors = useColors();
   const listRef = useRef<FlashListRef<PlaceListItem>>(null);
   const items = useMemo(() => listItems(places, visibleRegion), [places, visibleRegion]);
 
@@ -85,7 +86,7 @@ export function PlaceList({
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
-      contentContainerStyle={{ paddingBottom: bottomPadding }}
+      contentContainerStyle={{ paddingBottom: bottomPadding, backgroundColor: colors.surface }}
     />
   );
 }
