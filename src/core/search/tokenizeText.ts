@@ -52,8 +52,8 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
 };
 const REPLACED_LETTER_PATTERN = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join('')}]`, 'g');
 
-/** Han and Hangul characters that folding leaves unchanged. */
-const FOLDED_CHARACTER_PATTERN = /^[\u4E00-\u9FFF\uAC00-\uD7A3]$/;
+/** Kana, Han and Hangul characters that folding leaves unchanged. */
+const FOLDED_CHARACTER_PATTERN = /^[\u3041-\u3096\u30A1-\u30FA\u4E00-\u9FFF\uAC00-\uD7A3]$/;
 
 function foldWord(word: string): string {
   // Both tests avoid `normalize`, which Hermes delegates to the operating system.

@@ -47,7 +47,7 @@ export function PurchaseScreen(): ReactNode {
       <View style={styles.header}>
         <PlusArtwork isOwned={isOwned} />
         <Text variant="title" role="heading" isCentered style={styles.headline}>
-          {isOwned ? 'Plus is yours' : 'Keep all of it, with Plus'}
+          {isOwned ? 'Plus is yours' : 'Keep all of it, with\u00A0Plus'}
         </Text>
         <Text color="textSecondary" isCentered>
           {isOwned ? 'Thank you. There is nothing more to pay.' : 'Pay once. No subscription.'}
