@@ -117,7 +117,7 @@ test('the switch defers the lookups of the imported places', async () => {
   const { db } = await openScreen();
   await pressButton('Find photos');
 
-  await fireEvent(await screen.findByRole('switch'), 'valueChange', true);
+  await fireEvent(await screen.findByLabelText('Look up only when opened'), 'valueChange', true);
   await pressButton('Import 3 photos');
 
   await screen.findByText('Import complete');

@@ -113,5 +113,5 @@ const styles = StyleSheet.create({
   endBound: { alignItems: 'flex-end' },
   value: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
   valueLabel: { flexShrink: 1 },
-  presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
+  presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, rowGap: 4 },
 });
