@@ -11,7 +11,7 @@ import { createGpxParser } from './parsers/gpxParser';
 
 /** Each read crosses to native code, so it is larger than what is parsed without a pause. */
 const READ_BYTES = 1024 * 1024;
-const PARSE_BYTES = 64 * 1024;
+const PARSE_BYTES = 32 * 1024;
 /** Enough for a byte order mark and an XML declaration. */
 const HEADER_BYTES = 256;
 
