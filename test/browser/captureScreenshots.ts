@@ -2,7 +2,7 @@ import { spawnSync } from 'node:child_process';
 import { resolve } from 'node:path';
 
 const USAGE = `Usage: npm run screenshots -- <output_directory> [--grep <state>] [playwright options]
-Set SCREENSHOT_VARIANT to "compact" for 320 points or to "large-text" for the largest text size.`;
+With SCREENSHOT_STRESS=1 it also captures each state 320 points wide and with the largest text.`;
 
 const [outputDirectory, ...playwrightArguments] = process.argv.slice(2);
 if (outputDirectory === undefined) {

@@ -5,12 +5,12 @@ import { join } from 'node:path';
 import { PreviewPage } from './PreviewPage';
 import type { ScreenState } from './screenState';
 
-const { SCREENSHOT_DIRECTORY, SCREENSHOT_VARIANT } = process.env;
+const { SCREENSHOT_DIRECTORY, SCREENSHOT_STRESS } = process.env;
 const STATES_DIRECTORY = join(__dirname, 'states');
 /** Longer than a sheet or a screen takes to appear. */
 const SETTLE_DELAY_MS = 500;
-const IS_COMPACT = SCREENSHOT_VARIANT === 'compact';
-const SAFE_AREA_INSETS = IS_COMPACT ? { top: 20, bottom: 0 } : { top: 47, bottom: 34 };
+const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
+const COMPACT_VIEWPORT = { width: 320, height: 640 };
 
 const states: ScreenState[] = readdirSync(STATES_DIRECTORY).flatMap(
   (fileName) => require(join(STATES_DIRECTORY, fileName)).states,
@@ -32,6 +32,20 @@ function enlargeText(page: Page) {
   });
 }
 
+async function captureStressLayouts(page: Page, pathPrefix: string) {
+  const viewport = page.viewportSize()!;
+  await page.emulateMedia({ colorScheme: 'light' });
+  await page.setViewportSize(COMPACT_VIEWPORT);
+  await page.waitForTimeout(SETTLE_DELAY_MS);
+  await page.screenshot({ path: `${pathPrefix}-compact.png` });
+
+  await page.setViewportSize(viewport);
+  await page.waitForTimeout(SETTLE_DELAY_MS);
+  await enlargeText(page);
+  await page.waitForTimeout(SETTLE_DELAY_MS);
+  await page.screenshot({ path: `${pathPrefix}-large-text.png` });
+}
+
 async function listAccessibilityViolations(page: Page) {
   const { violations } = await new AxeBuilder({ page })
     .withTags(['wcag2a', 'wcag2aa'])
@@ -47,7 +61,6 @@ async function listAccessibilityViolations(page: Page) {
 }
 
 if (SCREENSHOT_DIRECTORY) test.use({ deviceScaleFactor: 2 });
-if (IS_COMPACT) test.use({ viewport: { width: 320, height: 568 } });
 
 for (const { name, setUp } of states) {
   test(`${name} is accessible in light and dark`, async ({ page, context }) => {
@@ -61,13 +74,14 @@ for (const { name, setUp } of states) {
     for (const colorScheme of ['light', 'dark'] as const) {
       await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(SETTLE_DELAY_MS);
-      if (SCREENSHOT_VARIANT === 'large-text' && colorScheme === 'light') await enlargeText(page);
       if (SCREENSHOT_DIRECTORY) {
         await page.screenshot({ path: join(SCREENSHOT_DIRECTORY, `${name}-${colorScheme}.png`) });
       } else {
         expect(await listAccessibilityViolations(page)).toEqual([]);
       }
     }
+    if (SCREENSHOT_DIRECTORY && SCREENSHOT_STRESS)
+      await captureStressLayouts(page, join(SCREENSHOT_DIRECTORY, name));
     expect(pageErrors).toEqual([]);
   });
 }
