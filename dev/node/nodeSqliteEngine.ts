@@ -3,16 +3,36 @@ import { mkdirSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import type { SqliteEngine } from '../../src/core/database/sqliteEngine';
 
+const MAX_CACHED_STATEMENT_COUNT = 100;
+
+/**
+ * better-sqlite3 cannot finalize a statement, so the garbage collector frees thousands of them in
+ * one pause, which the phone's adapter does not have. Writes are reused, since their triggers make
+ * them large. Reads are prepared on each call, as on the phone, so that benchmarks include that.
+ */
+function createPreparer(
+  connection: BetterSqlite.Database,
+): (sql: string) => BetterSqlite.Statement {
+  const writesBySql = new Map<string, BetterSqlite.Statement>();
+  return (sql) => {
+    const statement = writesBySql.get(sql) ?? connection.prepare(sql);
+    if (writesBySql.size === MAX_CACHED_STATEMENT_COUNT) writesBySql.clear();
+    if (!statement.readonly) writesBySql.set(sql, statement);
+    return statement;
+  };
+}
+
 export function createNodeSqliteEngine(rootDirectory: string): SqliteEngine {
   return {
     async open(path) {
       const absolutePath = join(rootDirectory, path);
       mkdirSync(dirname(absolutePath), { recursive: true });
       const connection = new BetterSqlite(absolutePath);
+      const prepareStatement = createPreparer(connection);
 
       return {
         async execute(sql, parameters = []) {
-          const statement = connection.prepare(sql);
+          const statement = prepareStatement(sql);
           if (!statement.reader) {
             return { rows: [], changeCount: statement.run(parameters).changes };
           }
