@@ -19,7 +19,11 @@ const UI_LIBRARIES = {
 const NOT_ON_HERMES = [
   { regex: '^node:', message: 'Node built-ins do not exist on the phone.' },
   { regex: '^kysely/migration', message: 'The Hermes compiler rejects its dynamic import().' },
-  { regex: '^lucide-react-native$', message: 'Import lucide-react-native/icons/<name>.' },
+  {
+    regex: '^lucide-react-native$',
+    allowTypeImports: true,
+    message: 'Import lucide-react-native/icons/<name>.',
+  },
 ];
 
 function restrictImports(files, patterns) {

@@ -1,6 +1,6 @@
 import { addDays, toDay, toUtcMidnightMs, type DayRange } from '../time/days';
 
-export const DAYS_PER_WEEK = 7;
+const DAYS_PER_WEEK = 7;
 /** Every month is drawn with this many rows, so that the calendar keeps its height. */
 const WEEKS_PER_GRID = 6;
 
