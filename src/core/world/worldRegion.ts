@@ -1,24 +1,33 @@
-import { wrapLongitude, type Coordinate } from '../geo/coordinate';
+import type { Coordinate } from '../geo/coordinate';
 import { getEnclosingRegion, isInRegion, type MapRegion } from '../geo/mapRegion';
 import { listCountryShapes } from './countryShapes';
 
 /** A phone's map cannot zoom out much further, and would centre on an ocean between the places. */
 const MAX_LONGITUDE_SPAN = 70;
-const SEARCH_STEP_DEGREES = 10;
+const BAND_DEGREES = 10;
 const MIN_SPAN_METERS = 2000;
 /** Places further apart open on a view that is wide enough to show the outline of a country. */
 const MAX_LOCAL_SPAN_DEGREES = 2;
 const MIN_COUNTRY_SPAN_METERS = 1_200_000;
+const BAND_COUNT = 360 / BAND_DEGREES;
+const BANDS_PER_SPAN = MAX_LONGITUDE_SPAN / BAND_DEGREES;
 
+/** Returns the coordinates in the adjacent bands of longitude that hold the most of them. */
 function listDensestSpan(coordinates: readonly Coordinate[]): Coordinate[] {
-  let densest: Coordinate[] = [];
-  for (let centre = -180; centre < 180; centre += SEARCH_STEP_DEGREES) {
-    const candidates = coordinates.filter(
-      ({ longitude }) => Math.abs(wrapLongitude(longitude - centre)) <= MAX_LONGITUDE_SPAN / 2,
-    );
-    if (candidates.length > densest.length) densest = candidates;
+  const bands = Array.from({ length: BAND_COUNT }, (): Coordinate[] => []);
+  for (const coordinate of coordinates) {
+    bands[Math.floor((coordinate.longitude + 180) / BAND_DEGREES) % BAND_COUNT]?.push(coordinate);
   }
-  return densest;
+
+  // A span can cross the antimeridian.
+  const wrappedBands = [...bands, ...bands];
+  let densest = { count: 0, span: [] as Coordinate[][] };
+  for (let index = 0; index < BAND_COUNT; index += 1) {
+    const span = wrappedBands.slice(index, index + BANDS_PER_SPAN);
+    const count = span.reduce((sum, band) => sum + band.length, 0);
+    if (count > densest.count) densest = { count, span };
+  }
+  return densest.span.flat();
 }
 
 /** Returns the region of all `coordinates`, or of as many as a phone can show at once. */

@@ -22,6 +22,9 @@ export const ENTRY_STATEMENTS = [
     updated_at integer not null
   ) strict`,
   'create index entries_by_stop on entries (stop_id, at)',
+  // Gives World a thumbnail for each place without reading its entries.
+  `create index entries_thumbnails_by_stop on entries (stop_id, at, thumbnail_path)
+    where thumbnail_path is not null`,
   'create index entries_by_day on entries (day, at)',
   'create index entries_by_time on entries (at)',
   `create index entries_pending_labels on entries (at) where label_state = 'pending'`,

@@ -40,7 +40,8 @@ export const STOP_STATEMENTS = [
   ) strict`,
   'create index stops_by_arrival on stops (arrived_at)',
   'create index stops_by_day on stops (day, arrived_at)',
-  'create index stops_by_place on stops (place_id, arrived_at)',
+  // `day` and `id` let World summarize a place without reading its stops.
+  'create index stops_by_place on stops (place_id, arrived_at, day, id)',
   'create index stops_by_import_job on stops (import_job_id) where import_job_id is not null',
   'create unique index stops_single_open on stops (departed_at is null) where departed_at is null',
 
