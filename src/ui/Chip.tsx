@@ -21,7 +21,8 @@ interface ChipProps {
   size?: 'regular' | 'small';
   icon?: IconGlyph;
   trailingIcon?: IconGlyph;
-  /** Set it on chips that act as filters, so that screen readers announce the state. */
+  /** Screen readers announce `isSelected` for a radio or a checkbox. */
+  role?: 'button' | 'radio' | 'checkbox';
   isSelected?: boolean;
   onPress?: () => void;
 }
@@ -53,13 +54,13 @@ export function Chip(props: ChipProps): ReactNode {
     </View>
   );
 
-  const { onPress } = props;
+  const { onPress, role = 'button' } = props;
   if (!onPress) return pill;
   return (
     <Touchable
-      role={isSelected === undefined ? 'button' : 'checkbox'}
+      role={role}
       aria-label={props.accessibilityLabel ?? label}
-      aria-checked={isSelected}
+      aria-checked={role === 'button' ? undefined : isSelected === true}
       onPress={() => onPress()}
       style={styles.touchArea}
     >
@@ -69,7 +70,13 @@ export function Chip(props: ChipProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  touchArea: { minHeight: MIN_TOUCH_SIZE, maxWidth: '100%', justifyContent: 'center' },
+  touchArea: {
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    maxWidth: '100%',
+    paddingVertical: 4,
+    justifyContent: 'center',
+  },
   pill: {
     maxWidth: '100%',
     paddingHorizontal: 10,

@@ -5,6 +5,7 @@ import { IconBadge, type Tone } from './IconBadge';
 import { Text } from './Text';
 
 interface EmptyStateProps {
+  /** A headline, normally without a full stop. */
   title: string;
   message?: string;
   icon?: IconGlyph;

@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import {
   StyleSheet,
   useColorScheme,
@@ -81,8 +82,12 @@ export const RADII = { card: 20, photo: 14, sheet: 28, full: 999 };
 export const SCREEN_MARGIN = 20;
 export const MIN_TOUCH_SIZE = 44;
 
+/** True around content that is dark in both colour schemes, such as the media viewer. */
+export const IsDarkThemeForcedContext = createContext(false);
+
 export function useIsDarkTheme(): boolean {
-  return useColorScheme() === 'dark';
+  const isForced = use(IsDarkThemeForcedContext);
+  return useColorScheme() === 'dark' || isForced;
 }
 
 export function useColors(): Colors {

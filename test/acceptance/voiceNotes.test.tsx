@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton, saveEntry } from '../support/composer';
+import { saveEntry } from '../support/composer';
 import { insertStopRow } from '../support/factories';
+import { pressButton } from '../support/pressButton';
 import { createTestServices, renderApp } from '../support/renderApp';
 
 test('acceptance 4: a free user who taps Voice gets the Purchase sheet and no recording', async () => {

@@ -1,10 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-
-/** Presses the button of the topmost screen or sheet that has this name. */
-export async function pressButton(name: string | RegExp) {
-  const buttons = await screen.findAllByRole('button', { name });
-  await fireEvent.press(buttons.at(-1)!);
-}
+import { pressButton } from './pressButton';
 
 /** Sets the `MomentField` with this label to `HH:MM`, through its picker. */
 export async function chooseTime(label: string, time: string) {

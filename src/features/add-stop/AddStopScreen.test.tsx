@@ -1,12 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { COORDINATE_A, insertStopRow } from '../../../test/support/factories';
+import { pressButton } from '../../../test/support/pressButton';
 import { createTestServices, renderApp } from '../../../test/support/renderApp';
 import {
   insertStopBetween,
   listAllStops,
   listStopIntervals,
 } from '../../../test/support/stopEditing';
-import { chooseTime, pressButton } from '../../../test/support/stopScreens';
+import { chooseTime } from '../../../test/support/stopScreens';
 import { TEST_DAY, TEST_NOW_MS } from '../../../test/support/testJournal';
 import type { LocationPoint } from '../../core/detection/observation';
 

@@ -6,7 +6,7 @@ import { useServices } from '../../services/ServicesContext';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { ErrorState } from '../../ui/ErrorState';
-import { ModalFrame } from '../stop-detail/ModalFrame';
+import { ModalFrame } from '../../ui/ModalFrame';
 import { LocatingPulse } from './LocatingPulse';
 import { useAddStopHere } from './useAddStopHere';
 

@@ -12,7 +12,7 @@ import { StopTimesFields } from '../stop-detail/StopTimesFields';
 import { useStopEdit } from '../stop-detail/useStopEdit';
 import { openAddedStop } from './openAddedStop';
 
-export interface DayContext {
+export interface PastStopContext {
   day: string;
   stops: Stop[];
   /** The stop nearest before the end of the day. It suggests the map position and the zone. */
@@ -22,7 +22,7 @@ export interface DayContext {
 interface PastStopSheetProps {
   isVisible: boolean;
   coordinate: Coordinate;
-  context: DayContext;
+  context: PastStopContext;
   onClose: () => void;
 }
 

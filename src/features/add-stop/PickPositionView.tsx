@@ -9,15 +9,15 @@ import { useJournalQuery } from '../../services/useJournalQuery';
 import { Button } from '../../ui/Button';
 import { ErrorState } from '../../ui/ErrorState';
 import { LoadingState } from '../../ui/LoadingState';
-import { ModalFrame } from '../stop-detail/ModalFrame';
+import { ModalFrame } from '../../ui/ModalFrame';
 import { PickerLayout } from '../stop-detail/PickerLayout';
-import { PastStopSheet, type DayContext } from './PastStopSheet';
+import { PastStopSheet, type PastStopContext } from './PastStopSheet';
 import { useAddStopHere } from './useAddStopHere';
 
 /** Why the map is shown: for a stop in the past, for lack of a fix, or by the user's choice. */
 export type PickReason = 'past' | 'no_fix' | 'chosen';
 
-function PickPositionForm(props: { reason: PickReason; context: DayContext }): ReactNode {
+function PickPositionForm(props: { reason: PickReason; context: PastStopContext }): ReactNode {
   const { reason, context } = props;
   const formatter = useFormatter();
   const [coordinate, setCoordinate] = useState(context.referenceStop?.coordinate ?? null);
@@ -68,7 +68,7 @@ export function PickPositionView({ day, reason }: { day: string; reason: PickRea
   const db = useDb();
   const query = useJournalQuery({
     queryKey: ['addStopDay', day],
-    async queryFn(): Promise<DayContext> {
+    async queryFn(): Promise<PastStopContext> {
       const stops = await listStopsByDay(db, day);
       const referenceStop =
         stops.at(-1) ?? (await findLastStopBefore(db, getDaySearchWindow(day).endMs));

@@ -4,11 +4,11 @@ import { getLocalDay, getMinuteOfDay } from '../../core/time/zonedTime';
 import { useFormatter } from '../../services/LocaleContext';
 import { useServices } from '../../services/ServicesContext';
 import { Button } from '../../ui/Button';
+import { ErrorText } from '../../ui/ErrorText';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Sheet } from '../../ui/Sheet';
-import { Text } from '../../ui/Text';
+import { useSheetDraft } from '../../ui/useSheetDraft';
 import { Calendar } from './Calendar';
-import { useSheetDraft } from './useSheetDraft';
 
 interface DateTimeSheetProps {
   isVisible: boolean;
@@ -46,11 +46,7 @@ export function DateTimeSheet(props: DateTimeSheetProps): ReactNode {
       onClose={onClose}
       footer={
         <>
-          {error !== null && (
-            <Text variant="caption" color="danger" role="alert" isCentered>
-              {error}
-            </Text>
-          )}
+          {error !== null && <ErrorText message={error} isCentered />}
           <Button label="Done" isDisabled={error !== null} onPress={confirmTime} />
         </>
       }

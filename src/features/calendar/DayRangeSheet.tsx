@@ -4,8 +4,8 @@ import { useFormatter } from '../../services/LocaleContext';
 import { Button } from '../../ui/Button';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Sheet } from '../../ui/Sheet';
+import { useSheetDraft } from '../../ui/useSheetDraft';
 import { Calendar } from './Calendar';
-import { useSheetDraft } from './useSheetDraft';
 
 interface DayRangeSheetProps {
   isVisible: boolean;

@@ -1,12 +1,11 @@
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import type { Attachment } from '../../core/entries/draft';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
 import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
-import { Text } from '../../ui/Text';
-import { createThemedStyles, MIN_TOUCH_SIZE, RADII, useColors } from '../../ui/theme';
+import { createThemedStyles, MIN_TOUCH_SIZE, RADII } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { FileRow } from '../entries/FileRow';
 import { PhotoGrid } from '../entries/PhotoGrid';
@@ -27,18 +26,6 @@ function CornerRemoveButton({ label, onPress }: { label: string; onPress: () => 
         <Icon icon={X} size={15} />
       </View>
     </Touchable>
-  );
-}
-
-export function CopyProgress({ pendingCount }: { pendingCount: number }): ReactNode {
-  const styles = useStyles();
-  return (
-    <View style={styles.progress}>
-      <ActivityIndicator aria-hidden color={useColors().textSecondary} />
-      <Text color="textSecondary" aria-live="polite">
-        {pendingCount > 1 ? `Adding ${pendingCount} photos…` : 'Adding to your entry…'}
-      </Text>
-    </View>
   );
 }
 
@@ -84,21 +71,25 @@ export function AttachmentPreview({ attachments, onRemove }: AttachmentPreviewPr
 
   // A recording can be the only copy, so removing it asks first.
   const name = attachment.type === 'video' ? 'video' : 'voice note';
+  const removeButtonProps = {
+    label: `Remove ${name}`,
+    onPress: () => setIsConfirmingRemoval(true),
+  };
   return (
-    <View style={styles.row}>
-      <View style={styles.fill}>
-        {attachment.type === 'video' ? (
+    <View>
+      {attachment.type === 'video' ? (
+        <>
           <VideoPreview key={attachment.mediaPath} video={attachment} />
-        ) : (
-          <VoicePlayer {...attachment} durationSeconds={attachment.durationSeconds ?? 0} />
-        )}
-      </View>
-      <IconButton
-        icon={X}
-        label={`Remove ${name}`}
-        variant="muted"
-        onPress={() => setIsConfirmingRemoval(true)}
-      />
+          <CornerRemoveButton {...removeButtonProps} />
+        </>
+      ) : (
+        <View style={styles.row}>
+          <View style={styles.fill}>
+            <VoicePlayer {...attachment} durationSeconds={attachment.durationSeconds ?? 0} />
+          </View>
+          <IconButton icon={X} variant="muted" {...removeButtonProps} />
+        </View>
+      )}
       <ConfirmSheet
         isVisible={isConfirmingRemoval}
         title={`Remove this ${name}?`}
@@ -128,12 +119,4 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
   },
   cornerBadge: { padding: 5, borderRadius: RADII.full, backgroundColor: colors.surface },
-  progress: {
-    padding: 16,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    borderRadius: RADII.photo,
-    backgroundColor: colors.surfaceMuted,
-  },
 }));

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/Button';
 import { Text } from '../../ui/Text';
+import { SCREEN_MARGIN } from '../../ui/theme';
 
 interface ComposerHeaderProps {
   title: string;
@@ -49,5 +50,11 @@ const styles = StyleSheet.create({
   header: { paddingVertical: 8, flexDirection: 'row', alignItems: 'center' },
   leading: { flexGrow: 1, minWidth: 100, paddingLeft: 4, alignItems: 'flex-start' },
   title: { flexShrink: 1 },
-  trailing: { flexGrow: 1, minWidth: 100, paddingRight: 20, alignItems: 'flex-end' },
+  trailing: {
+    flexGrow: 1,
+    minWidth: 100,
+    paddingLeft: 8,
+    paddingRight: SCREEN_MARGIN,
+    alignItems: 'flex-end',
+  },
 });

@@ -3,13 +3,13 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Mic from 'lucide-react-native/icons/mic';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import { useEffect, type ComponentProps, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ComponentProps, ReactNode } from 'react';
 import { MAX_VOICE_SECONDS, type LimitViolation } from '../../core/entries/entryLimits';
 import { useFormatter } from '../../services/LocaleContext';
 import { useServices } from '../../services/ServicesContext';
 import { Banner } from '../../ui/Banner';
-import { getViolationMessage } from './composerMessages';
+import { useAnnouncement } from '../../ui/useAnnouncement';
+import { getViolationMessage } from './getViolationMessage';
 
 const BANNERS = {
   recovered: {
@@ -95,7 +95,8 @@ export function ComposerNotice({ notice, onRetryCopy }: ComposerNoticeProps): Re
           title: 'That is over the limit',
           message: getViolationMessage(notice.violation, formatter),
         };
-  useEffect(() => AccessibilityInfo.announceForAccessibility(banner.title), [banner.title]);
+  // `Banner` announces its own errors.
+  useAnnouncement(banner.tone === 'danger' ? null : banner.title);
 
   if (notice === 'copy_failed')
     return <Banner {...banner} action={{ label: 'Try again', onPress: onRetryCopy }} />;

@@ -1,8 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { sql } from 'kysely';
-import { listAllEntries, pressButton, saveEntry } from '../../../test/support/composer';
+import { listAllEntries, saveEntry } from '../../../test/support/composer';
 import { buildDraft } from '../../../test/support/drafts';
 import { insertEntryRow, insertStopRow } from '../../../test/support/factories';
+import { pressButton } from '../../../test/support/pressButton';
 import { createTestServices, renderApp } from '../../../test/support/renderApp';
 import { setAppState } from '../../../test/support/setAppState';
 import { TEST_NOW_MS } from '../../../test/support/testJournal';
@@ -75,7 +76,7 @@ test('choosing another stop moves the entry into that stop', async () => {
   await typeInto('Entry text', 'Ducks.');
 
   await pressButton('Place: Between stops');
-  await pressButton(/^Park/);
+  await fireEvent.press(await screen.findByRole('radio', { name: /^Park/ }));
   await saveEntry();
 
   expect(await listAllEntries(services.db)).toMatchObject([

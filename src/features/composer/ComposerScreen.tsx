@@ -1,17 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import FileX from 'lucide-react-native/icons/file-x';
-import X from 'lucide-react-native/icons/x';
 import { useId, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { openDraft, type DraftTarget } from '../../core/entries/openDraft';
 import { useServices } from '../../services/ServicesContext';
 import { EmptyState } from '../../ui/EmptyState';
 import { ErrorState } from '../../ui/ErrorState';
-import { IconButton } from '../../ui/IconButton';
 import { LoadingState } from '../../ui/LoadingState';
-import { navigateBack } from '../../ui/navigateBack';
-import { Screen } from '../../ui/Screen';
+import { ModalFrame } from '../../ui/ModalFrame';
 import { DraftEditor } from './DraftEditor';
 
 /** A link can repeat a parameter, which makes it an array, or leave it empty. */
@@ -40,8 +36,7 @@ export function ComposerScreen(): ReactNode {
   if (draftQuery.data)
     return <DraftEditor key={draftQuery.data.draft.id} openedDraft={draftQuery.data} />;
   return (
-    <Screen>
-      <IconButton icon={X} label="Close" onPress={navigateBack} style={styles.closeButton} />
+    <ModalFrame>
       {draftQuery.isPending && <LoadingState />}
       {draftQuery.isError && (
         <ErrorState title="This entry could not be opened" onRetry={draftQuery.refetch} />
@@ -53,8 +48,6 @@ export function ComposerScreen(): ReactNode {
           message="It may have been deleted."
         />
       )}
-    </Screen>
+    </ModalFrame>
   );
 }
-
-const styles = StyleSheet.create({ closeButton: { margin: 8 } });

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import { useRef, useState, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View, type TextInput } from 'react-native';
+import { Pressable, StyleSheet, View, type TextInputInstance } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
@@ -19,12 +19,13 @@ import { navigateBack } from '../../ui/navigateBack';
 import { Screen } from '../../ui/Screen';
 import { SCREEN_MARGIN } from '../../ui/theme';
 import { DeleteEntrySheet } from '../entries/DeleteEntrySheet';
-import { AttachmentPreview, CopyProgress } from './AttachmentPreview';
+import { AttachmentPreview } from './AttachmentPreview';
 import { ComposerHeader } from './ComposerHeader';
-import { getViolationMessage } from './composerMessages';
 import { ComposerNotice, type Notice } from './ComposerNotice';
+import { CopyProgress } from './CopyProgress';
 import { EntryTextInput } from './EntryTextInput';
 import { FilingChips } from './FilingChips';
+import { getViolationMessage } from './getViolationMessage';
 import { RecordingPanel } from './RecordingPanel';
 import { TagEditor } from './TagEditor';
 import { TextLimitNote } from './TextLimitNote';
@@ -42,7 +43,7 @@ export function DraftEditor({ openedDraft }: { openedDraft: OpenedDraft }): Reac
   const { savedDraft, isRecovered } = openedDraft;
   const formatter = useFormatter();
   const insets = useSafeAreaInsets();
-  const textInputRef = useRef<TextInput>(null);
+  const textInputRef = useRef<TextInputInstance>(null);
   const [shownNotice, showNotice] = useState<Notice | null>(isRecovered ? 'recovered' : null);
   const { session, draft } = useDraftSession(openedDraft);
   const capture = useMediaCapture(session, showNotice);
@@ -57,10 +58,9 @@ export function DraftEditor({ openedDraft }: { openedDraft: OpenedDraft }): Reac
   const tagViolation = violations.find(
     (violation) => violation === 'tag_too_long' || violation === 'too_many_tags',
   );
-  const lastingNotice: Notice | null = violations.includes('too_many_photos')
+  const notice: Notice | null = violations.includes('too_many_photos')
     ? { violation: 'too_many_photos' }
-    : shownNotice;
-  const notice = lastingNotice ?? (hasFailedCopy ? 'copy_failed' : null);
+    : (shownNotice ?? (hasFailedCopy ? 'copy_failed' : null));
   const changeDraft = (changes: Partial<Draft>): void => session.update(() => changes);
   const focusText = (): void => textInputRef.current?.focus();
 
@@ -124,12 +124,13 @@ export function DraftEditor({ openedDraft }: { openedDraft: OpenedDraft }): Reac
             error={tagViolation === undefined ? null : getViolationMessage(tagViolation, formatter)}
             onChange={changeDraft}
           />
+          {/* A tap on the empty space below the fields focuses the text. */}
           <Pressable
             aria-hidden
             accessible={false}
             tabIndex={-1}
             onPress={focusText}
-            style={styles.blankPage}
+            style={styles.focusArea}
           />
         </View>
         {isEditing && (
@@ -175,6 +176,6 @@ const styles = StyleSheet.create({
   notice: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: 6 },
   content: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 16, gap: 16 },
   fields: { flexGrow: 1, gap: 8 },
-  blankPage: { flexGrow: 1 },
+  focusArea: { flexGrow: 1 },
   deleteButton: { alignSelf: 'center' },
 });

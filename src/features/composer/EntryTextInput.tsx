@@ -1,17 +1,17 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput } from 'react-native';
+import { TextInput, type TextInputInstance } from 'react-native';
 import { MAX_FONT_SCALE } from '../../ui/Text';
 import { createThemedStyles, TEXT_STYLES, useColors } from '../../ui/theme';
 
 interface EntryTextInputProps {
-  ref: Ref<TextInput>;
+  ref: Ref<TextInputInstance>;
   text: string;
   isCaption: boolean;
   autoFocus: boolean;
   onChange: (text: string) => void;
 }
 
-/** Grows with its text, so that the page scrolls as one. It has no `maxLength`, which would cut a paste. */
+/** Grows with its text and never scrolls itself. A `maxLength` would truncate a paste. */
 export function EntryTextInput({
   ref,
   text,

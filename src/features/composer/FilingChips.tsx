@@ -1,5 +1,4 @@
 import { keepPreviousData } from '@tanstack/react-query';
-import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Route from 'lucide-react-native/icons/route';
@@ -16,11 +15,9 @@ import { useFormatter } from '../../services/LocaleContext';
 import { useDb, useServices } from '../../services/ServicesContext';
 import { useJournalQuery } from '../../services/useJournalQuery';
 import { Chip } from '../../ui/Chip';
-import { Icon } from '../../ui/Icon';
-import { ListRow } from '../../ui/ListRow';
-import { Sheet } from '../../ui/Sheet';
 import { MIN_TOUCH_SIZE } from '../../ui/theme';
 import { DateTimeSheet } from '../calendar/DateTimeSheet';
+import { ChooseStopSheet } from './ChooseStopSheet';
 
 interface FilingChipsProps {
   draft: Draft;
@@ -77,34 +74,14 @@ export function FilingChips({ draft, onChange }: FilingChipsProps): ReactNode {
         accessibilityLabel={`Time: ${momentLabel}`}
         onPress={() => showSheet('moment')}
       />
-      <Sheet
+      <ChooseStopSheet
         isVisible={openSheet === 'stop'}
-        title="Where was this?"
-        description={
-          dayStops.length === 0
-            ? 'There are no stops on this day, so the entry is filed by its time.'
-            : 'Choosing a stop moves the entry to a time when you were there.'
-        }
+        day={getLocalDay(time)}
+        stops={dayStops}
+        selectedStopId={stop?.id ?? null}
+        onSelect={selectStop}
         onClose={closeSheet}
-      >
-        <View>
-          {dayStops.map((dayStop) => (
-            <ListRow
-              key={dayStop.id}
-              icon={MapPin}
-              title={dayStop.displayName}
-              subtitle={
-                dayStop.departure === null
-                  ? `Since ${formatTime(dayStop.arrival)}`
-                  : `${formatTime(dayStop.arrival)} – ${formatTime(dayStop.departure)}`
-              }
-              trailing={dayStop.id === stop?.id ? <Icon icon={Check} color="accent" /> : null}
-              onPress={() => selectStop(dayStop)}
-              style={styles.stopRow}
-            />
-          ))}
-        </View>
-      </Sheet>
+      />
       <DateTimeSheet
         isVisible={openSheet === 'moment'}
         title="When was this?"
@@ -122,5 +99,4 @@ export function FilingChips({ draft, onChange }: FilingChipsProps): ReactNode {
 
 const styles = StyleSheet.create({
   chips: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
-  stopRow: { paddingHorizontal: 0 },
 });

@@ -47,7 +47,7 @@ export function RecordingPanel({ recording, onStop }: RecordingPanelProps): Reac
         <Icon icon={Square} size={22} color="onAccent" isFilled />
       </Touchable>
       <Text variant="caption" isCentered>
-        Up to {MAX_VOICE_SECONDS / 60} minutes. Leaving the app ends it.
+        Up to {MAX_VOICE_SECONDS / 60} minutes, with the app open.
       </Text>
     </Card>
   );

@@ -6,7 +6,7 @@ import { UnfinishedDraftBanner } from './UnfinishedDraftBanner';
 export function RecoveredDraftCard(): ReactNode {
   return (
     <UnfinishedDraftBanner
-      onContinue={(draftId) => router.push({ pathname: '/composer', params: { draftId } })}
+      onContinue={(draftId) => router.navigate({ pathname: '/composer', params: { draftId } })}
     />
   );
 }

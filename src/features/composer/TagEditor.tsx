@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import Plus from 'lucide-react-native/icons/plus';
 import Tag from 'lucide-react-native/icons/tag';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
@@ -8,8 +9,9 @@ import { listTagNames } from '../../core/entries/entryQueries';
 import { mergeTags, splitTagInput, suggestTags } from '../../core/entries/tags';
 import { useDb } from '../../services/ServicesContext';
 import { Chip } from '../../ui/Chip';
+import { ErrorText } from '../../ui/ErrorText';
 import { Icon } from '../../ui/Icon';
-import { MAX_FONT_SCALE, Text } from '../../ui/Text';
+import { MAX_FONT_SCALE } from '../../ui/Text';
 import { createThemedStyles, FONTS, MIN_TOUCH_SIZE, useColors } from '../../ui/theme';
 
 type TagFields = Pick<Draft, 'tags' | 'tagInput'>;
@@ -72,18 +74,15 @@ export function TagEditor({ tags, tagInput, error, onChange }: TagEditorProps): 
           style={styles.input}
         />
       </View>
-      {error !== null && (
-        <Text variant="caption" color="danger" role="alert">
-          {error}
-        </Text>
-      )}
+      {error !== null && <ErrorText message={error} />}
       <View style={styles.row}>
         {suggestions.map((tag) => (
           <Chip
             key={tag}
-            label={`#${tag}`}
+            label={tag}
             accessibilityLabel={`Add tag ${tag}`}
             variant="quiet"
+            icon={Plus}
             onPress={() => addTags(tag)}
           />
         ))}

@@ -4,7 +4,7 @@ import { countCharacters, MAX_TEXT_LENGTH } from '../../core/entries/entryLimits
 import { useFormatter } from '../../services/LocaleContext';
 import { Text } from '../../ui/Text';
 import { SCREEN_MARGIN, useColors } from '../../ui/theme';
-import { getViolationMessage } from './composerMessages';
+import { getViolationMessage } from './getViolationMessage';
 
 const COUNTER_THRESHOLD = MAX_TEXT_LENGTH - 500;
 

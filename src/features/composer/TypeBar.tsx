@@ -51,6 +51,8 @@ export function TypeBar({
             <Touchable
               key={type}
               aria-label={isLocked ? `${label}, needs Plus` : label}
+              // ARIA has no `aria-selected` for buttons, but VoiceOver and TalkBack announce this.
+              accessibilityState={{ selected: isSelected }}
               disabled={isDisabled}
               onPress={() => onSelect(type)}
               style={[styles.option, isSelected && styles.selectedOption]}

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { listAllEntries, pressButton, saveEntry } from '../../../test/support/composer';
+import { listAllEntries, saveEntry } from '../../../test/support/composer';
 import { listMediaFiles } from '../../../test/support/drafts';
+import { pressButton } from '../../../test/support/pressButton';
 import { createTestServices, renderApp } from '../../../test/support/renderApp';
 import { listDrafts } from '../../core/entries/draftStore';
 import { MINUTE_MS } from '../../core/time/durations';

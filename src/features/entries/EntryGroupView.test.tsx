@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { pressButton } from '../../../test/support/composer';
 import { listMediaFiles } from '../../../test/support/drafts';
 import { insertEntryRow, insertStopRow } from '../../../test/support/factories';
+import { pressButton } from '../../../test/support/pressButton';
 import { createTestServices, renderApp } from '../../../test/support/renderApp';
 import { toStorePath } from '../../core/files/paths';
 
@@ -38,7 +38,7 @@ test('starting a second voice note stops the first', async () => {
 test('a tap on the waveform seeks to that position', async () => {
   await insertEntryWithFile({ type: 'voice', duration_s: 40 });
   await openStop();
-  const track = await screen.findByRole('slider');
+  const track = await screen.findByRole('adjustable');
   await fireEvent(track, 'layout', { nativeEvent: { layout: { width: 200 } } });
 
   await fireEvent(track, 'responderRelease', { nativeEvent: { locationX: 150 } });
@@ -50,7 +50,7 @@ test('a screen reader seeks in steps of five seconds', async () => {
   await insertEntryWithFile({ type: 'voice', duration_s: 40 });
   await openStop();
 
-  await fireEvent(await screen.findByRole('slider'), 'accessibilityAction', {
+  await fireEvent(await screen.findByRole('adjustable'), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
 

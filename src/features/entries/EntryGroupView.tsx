@@ -2,7 +2,6 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useFormatter } from '../../services/LocaleContext';
-import { Chip } from '../../ui/Chip';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { createThemedStyles, MIN_TOUCH_SIZE, RADII } from '../../ui/theme';
@@ -10,6 +9,7 @@ import { Touchable } from '../../ui/Touchable';
 import { EntryMedia } from './EntryMedia';
 import { openEntryEditor } from './entryNavigation';
 import type { EntryGroup } from './groupEntries';
+import { TagList } from './TagList';
 import { useEntryMenu } from './useEntryMenu';
 
 interface EntryGroupViewProps {
@@ -89,13 +89,7 @@ export function EntryGroupView({
           {needsOwnMenu && menuButton}
         </View>
       )}
-      {entry.tags.length > 0 && !isContinuation && (
-        <View style={styles.tags}>
-          {entry.tags.map((tag) => (
-            <Chip key={tag} label={`#${tag}`} variant="quiet" size="small" />
-          ))}
-        </View>
-      )}
+      {entry.tags.length > 0 && !isContinuation && <TagList tags={entry.tags} />}
       {menuSheets}
     </View>
   );
@@ -127,5 +121,4 @@ const useStyles = createThemedStyles((colors) => ({
   textButton: { paddingVertical: TEXT_TOUCH_PADDING, marginVertical: -TEXT_TOUCH_PADDING },
   mediaRow: { flexDirection: 'row', alignItems: 'center' },
   media: { flex: 1 },
-  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 }));

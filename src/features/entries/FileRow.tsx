@@ -1,14 +1,12 @@
-import { useMutation } from '@tanstack/react-query';
 import FileText from 'lucide-react-native/icons/file-text';
 import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactNode } from 'react';
 import { findFileExtension } from '../../core/media/storeMedia';
 import { useFormatter } from '../../services/LocaleContext';
-import { useServices } from '../../services/ServicesContext';
-import { useShowToast } from '../../ui/Toast';
 import { Touchable } from '../../ui/Touchable';
-import { useIsFileMissing, useMediaUri } from './mediaFiles';
+import { useIsFileMissing } from './mediaFiles';
 import { MediaRow } from './MediaRow';
+import { useShareMediaFile } from './useShareMediaFile';
 
 interface FileRowProps {
   mediaPath: string;
@@ -26,16 +24,9 @@ export function FileRow({
   sizeBytes,
   onLongPress,
 }: FileRowProps): ReactNode {
-  const { shareSheet } = useServices();
   const { formatBytes } = useFormatter();
-  const showToast = useShowToast();
-  const uri = useMediaUri(mediaPath);
   const isMissing = useIsFileMissing(mediaPath);
-  const shareMutation = useMutation({
-    mutationFn: () =>
-      shareSheet.shareFile({ uri, mimeType: mimeType ?? 'application/octet-stream' }),
-    onError: () => showToast('This file could not be opened. Try again.'),
-  });
+  const shareMutation = useShareMediaFile('This file could not be opened. Try again.');
   const title = fileName ?? 'File';
 
   if (isMissing)
@@ -48,7 +39,7 @@ export function FileRow({
     <Touchable
       aria-label={`Open ${title}`}
       disabled={shareMutation.isPending}
-      onPress={() => shareMutation.mutate()}
+      onPress={() => shareMutation.mutate({ mediaPath, mimeType })}
       onLongPress={onLongPress}
     >
       <MediaRow icon={FileText} title={title} subtitle={details.filter(Boolean).join(' · ')} />

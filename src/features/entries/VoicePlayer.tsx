@@ -7,6 +7,7 @@ import { View, type GestureResponderEvent } from 'react-native';
 import { IDLE_PLAYBACK_STATE, type PlaybackState } from '../../core/media/audioPlayer';
 import { resampleWaveform } from '../../core/media/waveform';
 import { useServices } from '../../services/ServicesContext';
+import { ErrorText } from '../../ui/ErrorText';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { createThemedStyles, MIN_TOUCH_SIZE, RADII } from '../../ui/theme';
@@ -89,7 +90,8 @@ export function VoicePlayer({
         </Touchable>
         <View
           accessible
-          role="slider"
+          // iOS derives no trait from `role="slider"`, so VoiceOver would offer no swipe to seek.
+          accessibilityRole="adjustable"
           aria-label="Playback position"
           aria-valuemin={0}
           aria-valuemax={Math.round(durationSeconds)}
@@ -127,11 +129,7 @@ export function VoicePlayer({
             : formatMediaDuration(durationSeconds)}
         </Text>
       </View>
-      {playback.status === 'failed' && (
-        <Text variant="caption" color="danger" role="alert">
-          This recording could not be played.
-        </Text>
-      )}
+      {playback.status === 'failed' && <ErrorText message="This recording could not be played." />}
     </View>
   );
 }

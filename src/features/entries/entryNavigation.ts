@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 
 export function openEntryEditor(entryId: string): void {
-  router.push({ pathname: '/composer', params: { entryId } });
+  router.navigate({ pathname: '/composer', params: { entryId } });
 }
 
 export function openMediaViewer(entryId: string): void {
-  router.push({ pathname: '/viewer', params: { entryId } });
+  router.navigate({ pathname: '/viewer', params: { entryId } });
 }

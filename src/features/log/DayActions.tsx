@@ -14,7 +14,7 @@ export function DayActions({ day, isToday }: { day: string; isToday: boolean }):
           label="Add entry"
           icon={Plus}
           size="small"
-          onPress={() => router.push(`/composer?day=${day}`)}
+          onPress={() => router.navigate(`/composer?day=${day}`)}
         />
       )}
       <Button
@@ -22,7 +22,7 @@ export function DayActions({ day, isToday }: { day: string; isToday: boolean }):
         icon={ClockPlus}
         variant={isToday ? 'text' : 'secondary'}
         size="small"
-        onPress={() => router.push(`/add-stop?day=${day}`)}
+        onPress={() => router.navigate(`/add-stop?day=${day}`)}
       />
     </View>
   );

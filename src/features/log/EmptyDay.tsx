@@ -2,35 +2,47 @@ import { router } from 'expo-router';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
+import type { RecordingProblem } from '../../core/tracking/recordingStatus';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { TrailIllustration } from '../../ui/TrailIllustration';
 import { useRecordingStatus } from '../recording/useRecordingStatus';
 
+function describeEmptyToday(problem: RecordingProblem | null): string {
+  if (problem === null)
+    return 'Carry on with your day. Stay somewhere for a few minutes and it appears here.';
+  if (problem === 'off')
+    return 'Add one by hand, or turn on recording and stops will add themselves.';
+  if (problem === 'denied' || problem === 'servicesDisabled') {
+    return 'Add one by hand, or turn on location and stops will add themselves.';
+  }
+  return 'Some may be missed until the setting above is changed. You can add them by hand.';
+}
+
 export function EmptyToday(): ReactNode {
-  const isImpaired = Boolean(useRecordingStatus()?.problem);
+  const problem = useRecordingStatus()?.problem ?? null;
   return (
     <EmptyState
       illustration={<TrailIllustration />}
       title="No stops yet today."
-      message={
-        isImpaired
-          ? 'Add one by hand, or turn on location and stops will add themselves.'
-          : 'Carry on with your day. Stay somewhere for a few minutes and it appears here.'
-      }
+      message={describeEmptyToday(problem)}
     >
-      <Button label="Add stop here" icon={MapPinPlus} onPress={() => router.push('/add-stop')} />
+      <Button
+        label="Add stop here"
+        icon={MapPinPlus}
+        onPress={() => router.navigate('/add-stop')}
+      />
       <Button
         label="Add entry"
         icon={Plus}
         variant="secondary"
-        onPress={() => router.push('/composer')}
+        onPress={() => router.navigate('/composer')}
       />
       <Button
         label="Build your past from photos"
         variant="text"
         size="small"
-        onPress={() => router.push('/import')}
+        onPress={() => router.navigate('/import')}
       />
     </EmptyState>
   );

@@ -31,7 +31,7 @@ export function LogScreen(): ReactNode {
   function renderContent(): ReactNode {
     if (logDayQuery.isPending) return <LoadingState />;
     if (logDayQuery.isError) {
-      return <ErrorState title="This day could not be opened." onRetry={logDayQuery.refetch} />;
+      return <ErrorState title="This day could not be opened" onRetry={logDayQuery.refetch} />;
     }
     return (
       <LogDayView

@@ -55,7 +55,7 @@ export function NowCard({ logDay, nowMs }: { logDay: LogDay; nowMs: number }): R
       <View style={styles.body}>
         <Touchable
           onPress={() =>
-            stop ? router.push(`/stop/${stop.id}`) : router.navigate(`/routes?day=${route.day}`)
+            stop ? router.navigate(`/stop/${stop.id}`) : router.navigate(`/routes?day=${route.day}`)
           }
           style={styles.summary}
         >
@@ -76,7 +76,7 @@ export function NowCard({ logDay, nowMs }: { logDay: LogDay; nowMs: number }): R
             label="Add entry"
             icon={Plus}
             size="small"
-            onPress={() => router.push(stop ? `/composer?stopId=${stop.id}` : '/composer')}
+            onPress={() => router.navigate(stop ? `/composer?stopId=${stop.id}` : '/composer')}
             style={styles.action}
           />
           <Button
@@ -84,7 +84,7 @@ export function NowCard({ logDay, nowMs }: { logDay: LogDay; nowMs: number }): R
             icon={MapPinPlus}
             variant="secondary"
             size="small"
-            onPress={() => router.push('/add-stop')}
+            onPress={() => router.navigate('/add-stop')}
             style={styles.action}
           />
         </View>

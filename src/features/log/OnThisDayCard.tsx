@@ -11,7 +11,7 @@ import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { Thumbnail } from '../entries/Thumbnail';
 
-const PICTURE_SIZE = 76;
+const THUMBNAIL_SIZE = 76;
 
 function MemoryRow({ memory, onPress }: { memory: Memory; onPress: () => void }): ReactNode {
   const { formatCount } = useFormatter();
@@ -40,7 +40,7 @@ function MemoryRow({ memory, onPress }: { memory: Memory; onPress: () => void })
       {thumbnailPath === null ? (
         <IconBadge icon={MapPin} size={44} />
       ) : (
-        <Thumbnail path={thumbnailPath} style={styles.picture} />
+        <Thumbnail path={thumbnailPath} style={styles.thumbnail} />
       )}
     </Touchable>
   );
@@ -68,5 +68,5 @@ export function OnThisDayCard({ onSelectDay }: { onSelectDay: (day: string) => v
 const styles = StyleSheet.create({
   row: { padding: 16, flexDirection: 'row', alignItems: 'center', gap: 14 },
   labels: { flex: 1, gap: 2 },
-  picture: { width: PICTURE_SIZE, height: PICTURE_SIZE },
+  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE },
 });

@@ -26,7 +26,7 @@ interface TimelineRowViewProps {
 function StopSummary({ stop, day, nowMs }: { stop: Stop; day: string; nowMs: number }): ReactNode {
   const formatter = useFormatter();
   return (
-    <Touchable onPress={() => router.push(`/stop/${stop.id}`)} style={styles.stop}>
+    <Touchable onPress={() => router.navigate(`/stop/${stop.id}`)} style={styles.stop}>
       <Text variant="heading">{stop.displayName}</Text>
       <Text variant="caption">{describeStay(stop, day, nowMs, formatter)}</Text>
     </Touchable>

@@ -1,18 +1,15 @@
 import { useMutation } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
 import { useRef, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { deleteMediaEntry } from '../../core/entries/deleteEntries';
 import type { Entry } from '../../core/entries/entry';
-import { toStorePath } from '../../core/files/paths';
-import { useServices } from '../../services/ServicesContext';
+import { useDb } from '../../services/ServicesContext';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
 import { navigateBack } from '../../ui/navigateBack';
 import { DARK_COLORS } from '../../ui/theme';
-import { useShowToast } from '../../ui/Toast';
 import { openEntryEditor } from '../entries/entryNavigation';
+import { useShareMediaFile } from '../entries/useShareMediaFile';
 import { VideoPage } from './VideoPage';
 import { TOP_BAR_HEIGHT, ViewerBottomBar, ViewerTopBar } from './ViewerBars';
 import { ZoomablePhoto } from './ZoomablePhoto';
@@ -32,10 +29,8 @@ export function MediaPager({
   placeName,
   onActiveEntryChange,
 }: MediaPagerProps): ReactNode {
-  const { database, fileStore, shareSheet } = useServices();
-  const showToast = useShowToast();
+  const db = useDb();
   const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
   const windowSize = useWindowDimensions();
   const listRef = useRef<FlatList<Entry>>(null);
   const [viewport, setViewport] = useState<Size>(windowSize);
@@ -46,16 +41,9 @@ export function MediaPager({
   const activeIndex = entries.indexOf(activeEntry);
   const areBarsVisible = activeEntry.type === 'video' || !(areBarsHidden || isZoomed);
 
-  const shareMutation = useMutation({
-    mutationFn: ({ mediaPath, mimeType }: Entry) =>
-      shareSheet.shareFile({
-        uri: fileStore.getUri(toStorePath(mediaPath ?? '')),
-        mimeType: mimeType ?? 'application/octet-stream',
-      }),
-    onError: () => showToast('This could not be shared. Try again.'),
-  });
+  const shareMutation = useShareMediaFile('This could not be shared. Try again.');
   const deleteMutation = useMutation({
-    mutationFn: (entry: Entry) => deleteMediaEntry(database.db, entry.id),
+    mutationFn: (entry: Entry) => deleteMediaEntry(db, entry.id),
     onSuccess() {
       if (entries.length === 1) navigateBack();
     },
@@ -64,6 +52,11 @@ export function MediaPager({
   function activateIndex(index: number): void {
     const entry = entries[index];
     if (entry !== undefined && entry !== activeEntry) onActiveEntryChange(entry);
+  }
+
+  function shareActiveEntry(): void {
+    const { mediaPath, mimeType } = activeEntry;
+    if (mediaPath !== null) shareMutation.mutate({ mediaPath, mimeType });
   }
 
   function renderPage(entry: Entry): ReactNode {
@@ -97,7 +90,6 @@ export function MediaPager({
 
   return (
     <View onLayout={({ nativeEvent }) => setViewport(nativeEvent.layout)} style={styles.container}>
-      {isFocused && <StatusBar style="light" />}
       <FlatList
         // The list starts again at the active page when the pages or their size change.
         key={`${entries.length}-${entries[0]?.id}-${viewport.width}`}
@@ -140,7 +132,7 @@ export function MediaPager({
               activateIndex(index);
               listRef.current?.scrollToIndex({ index, animated: false });
             }}
-            onShare={() => shareMutation.mutate(activeEntry)}
+            onShare={shareActiveEntry}
             onDelete={() => setIsConfirmingDeletion(true)}
             onHeightChange={setBottomBarHeight}
           />

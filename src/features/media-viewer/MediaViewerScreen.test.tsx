@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
-import { pressButton } from '../../../test/support/composer';
 import { insertEntryRow, insertStopRow } from '../../../test/support/factories';
+import { pressButton } from '../../../test/support/pressButton';
 import { createTestServices, renderApp } from '../../../test/support/renderApp';
 import { toStorePath } from '../../core/files/paths';
 
@@ -77,5 +77,5 @@ test('explains a video whose file is missing', async () => {
 test('says so when the entry does not exist', async () => {
   await renderApp(services, '/viewer?entryId=unknown');
 
-  expect(await screen.findByText('This is no longer here')).toBeOnTheScreen();
+  expect(await screen.findByText('This photo or video is no longer here')).toBeOnTheScreen();
 });

@@ -1,8 +1,7 @@
-import { useLocalSearchParams } from 'expo-router';
+import { useIsFocused, useLocalSearchParams } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
 import ImageOff from 'lucide-react-native/icons/image-off';
-import X from 'lucide-react-native/icons/x';
 import { useId, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { Entry } from '../../core/entries/entry';
 import { findEntry, listViewerEntries } from '../../core/entries/entryQueries';
 import { findStop } from '../../core/stops/stopQueries';
@@ -10,13 +9,12 @@ import { useDb } from '../../services/ServicesContext';
 import { useJournalQuery } from '../../services/useJournalQuery';
 import { EmptyState } from '../../ui/EmptyState';
 import { ErrorState } from '../../ui/ErrorState';
-import { IconButton } from '../../ui/IconButton';
-import { navigateBack } from '../../ui/navigateBack';
+import { ModalFrame } from '../../ui/ModalFrame';
 import { Screen } from '../../ui/Screen';
-import { DARK_COLORS } from '../../ui/theme';
+import { IsDarkThemeForcedContext } from '../../ui/theme';
 import { MediaPager } from './MediaPager';
 
-export function MediaViewerScreen(): ReactNode {
+function MediaViewer(): ReactNode {
   const db = useDb();
   const instanceId = useId();
   const entryId = String(useLocalSearchParams().entryId);
@@ -47,7 +45,7 @@ export function MediaViewerScreen(): ReactNode {
   // After a deletion, the next page takes the index of the selected one.
   const activeEntry = entries[selectedIndex] ?? entries[selection.index] ?? entries.at(-1);
 
-  if (pagesQuery.isPending) return <View style={styles.backdrop} />;
+  if (pagesQuery.isPending) return <Screen>{null}</Screen>;
   if (activeEntry !== undefined) {
     return (
       <MediaPager
@@ -61,22 +59,26 @@ export function MediaViewerScreen(): ReactNode {
     );
   }
   return (
-    <Screen>
-      <IconButton icon={X} label="Close" onPress={navigateBack} style={styles.closeButton} />
+    <ModalFrame>
       {pagesQuery.isError ? (
-        <ErrorState title="This could not be opened" onRetry={pagesQuery.refetch} />
+        <ErrorState title="This photo or video could not be opened" onRetry={pagesQuery.refetch} />
       ) : (
         <EmptyState
           icon={ImageOff}
-          title="This is no longer here"
+          title="This photo or video is no longer here"
           message="It may have been moved or deleted."
         />
       )}
-    </Screen>
+    </ModalFrame>
   );
 }
 
-const styles = StyleSheet.create({
-  backdrop: { flex: 1, backgroundColor: DARK_COLORS.background },
-  closeButton: { margin: 8 },
-});
+export function MediaViewerScreen(): ReactNode {
+  const isFocused = useIsFocused();
+  return (
+    <IsDarkThemeForcedContext value>
+      {isFocused && <StatusBar style="light" />}
+      <MediaViewer />
+    </IsDarkThemeForcedContext>
+  );
+}

@@ -9,37 +9,15 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Entry } from '../../core/entries/entry';
 import { useFormatter } from '../../services/LocaleContext';
-import type { IconGlyph } from '../../ui/Icon';
+import { IconButton } from '../../ui/IconButton';
 import { navigateBack } from '../../ui/navigateBack';
 import { Text } from '../../ui/Text';
-import { DARK_COLORS, MIN_TOUCH_SIZE, SCREEN_MARGIN } from '../../ui/theme';
-import { Touchable } from '../../ui/Touchable';
+import { DARK_COLORS, SCREEN_MARGIN } from '../../ui/theme';
 
 /** Without the top inset. */
 export const TOP_BAR_HEIGHT = 60;
 /** The largest scale at which both titles fit in that height. */
 const TOP_BAR_MAX_FONT_SCALE = 1.4;
-
-interface BarButtonProps {
-  icon: IconGlyph;
-  label: string;
-  isDisabled?: boolean;
-  onPress: () => void;
-}
-
-/** The viewer is dark in both themes, so it cannot use the themed `IconButton`. */
-function BarButton({ icon: Glyph, label, isDisabled, onPress }: BarButtonProps): ReactNode {
-  return (
-    <Touchable
-      aria-label={label}
-      disabled={isDisabled}
-      onPress={() => onPress()}
-      style={styles.button}
-    >
-      <Glyph aria-hidden size={22} color={DARK_COLORS.text} strokeWidth={1.9} />
-    </Touchable>
-  );
-}
 
 interface TopBarProps {
   entry: Entry;
@@ -53,27 +31,21 @@ export function ViewerTopBar({ entry, placeName, onEdit }: TopBarProps): ReactNo
   return (
     <View style={[styles.bar, styles.topBar, { paddingTop: insets.top }]}>
       <View style={[styles.row, { minHeight: TOP_BAR_HEIGHT }]}>
-        <BarButton icon={X} label="Close" onPress={navigateBack} />
+        <IconButton icon={X} label="Close" onPress={navigateBack} />
         <View style={styles.titles}>
           <Text
             variant="heading"
             role="heading"
             numberOfLines={1}
             maxFontSizeMultiplier={TOP_BAR_MAX_FONT_SCALE}
-            style={styles.primaryText}
           >
             {placeName ?? 'Between stops'}
           </Text>
-          <Text
-            variant="caption"
-            numberOfLines={1}
-            maxFontSizeMultiplier={TOP_BAR_MAX_FONT_SCALE}
-            style={styles.secondaryText}
-          >
+          <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={TOP_BAR_MAX_FONT_SCALE}>
             {formatRelativeDay(entry.day, 'short')}, {formatTime(entry.time)}
           </Text>
         </View>
-        <BarButton icon={Pencil} label="Edit entry" onPress={onEdit} />
+        <IconButton icon={Pencil} label="Edit entry" onPress={onEdit} />
       </View>
     </View>
   );
@@ -98,24 +70,24 @@ export function ViewerBottomBar(props: BottomBarProps): ReactNode {
       style={[styles.bar, styles.bottomBar, { paddingBottom: insets.bottom + 4 }]}
     >
       {entry.text !== null && (
-        <Text variant="entry" numberOfLines={4} style={[styles.primaryText, styles.caption]}>
+        <Text variant="entry" numberOfLines={4} style={styles.caption}>
           {entry.text}
         </Text>
       )}
       <View style={styles.row}>
-        <BarButton icon={Share} label={`Share ${entry.type}`} onPress={props.onShare} />
+        <IconButton icon={Share} label={`Share ${entry.type}`} onPress={props.onShare} />
         {pageCount > 1 && (
           <View style={styles.pager}>
-            <BarButton
+            <IconButton
               icon={ChevronLeft}
               label="Previous"
               isDisabled={index === 0}
               onPress={() => onSelectIndex(index - 1)}
             />
-            <Text variant="label" aria-live="polite" style={styles.secondaryText}>
+            <Text variant="label" aria-live="polite" color="textSecondary">
               {index + 1} of {pageCount}
             </Text>
-            <BarButton
+            <IconButton
               icon={ChevronRight}
               label="Next"
               isDisabled={index === pageCount - 1}
@@ -123,7 +95,7 @@ export function ViewerBottomBar(props: BottomBarProps): ReactNode {
             />
           </View>
         )}
-        <BarButton icon={Trash} label={`Delete ${entry.type}`} onPress={props.onDelete} />
+        <IconButton icon={Trash} label={`Delete ${entry.type}`} onPress={props.onDelete} />
       </View>
     </View>
   );
@@ -140,15 +112,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
-  button: {
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
   titles: { flex: 1, alignItems: 'center' },
   pager: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   caption: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: 8 },
-  primaryText: { color: DARK_COLORS.text },
-  secondaryText: { color: DARK_COLORS.textSecondary },
 });

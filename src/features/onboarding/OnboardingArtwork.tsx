@@ -1,8 +1,8 @@
 import type { ComponentType, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
+import { Cloud, House, Pin, Trail, Tree } from '../../ui/artworkShapes';
 import { useColors } from '../../ui/theme';
-import { Cloud, House, Pin, Trail, Tree } from './artworkShapes';
 import type { OnboardingStep } from './onboardingPages';
 
 /** The hills extend far beyond the view box, so that they fill a frame of any proportions. */

@@ -22,7 +22,7 @@ interface OnboardingLayoutProps {
 export function OnboardingLayout({ step, onBack, children }: OnboardingLayoutProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { title, banner, points, progressIndex } = ONBOARDING_PAGES[step];
+  const { title, banner, features, progressIndex } = ONBOARDING_PAGES[step];
 
   return (
     <Screen edges={['bottom']}>
@@ -34,13 +34,13 @@ export function OnboardingLayout({ step, onBack, children }: OnboardingLayoutPro
             <IconButton icon={ChevronLeft} label="Back" onPress={onBack} style={styles.back} />
           )}
         </View>
-        <Animated.View entering={FadeIn.duration(200)} style={styles.copy}>
+        <Animated.View entering={FadeIn.duration(200)} style={styles.body}>
           <Text variant="display" role="heading" style={styles.title}>
             {title}
           </Text>
           {banner && <Banner {...banner} />}
-          {points.map((point) => (
-            <FeatureRow key={point.title} {...point} />
+          {features.map((feature) => (
+            <FeatureRow key={feature.title} {...feature} />
           ))}
         </Animated.View>
       </ScrollView>
@@ -69,7 +69,7 @@ const useStyles = createThemedStyles((colors) => ({
   artwork: { flexGrow: 1, minHeight: 130, maxHeight: 360, backgroundColor: colors.accentContainer },
   back: { margin: 8 },
   // It overlaps the artwork by a pixel, which hides the seam at a fractional height.
-  copy: {
+  body: {
     marginTop: -1,
     paddingHorizontal: 28,
     paddingTop: 8,

@@ -1,11 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, type ReactNode } from 'react';
-import { BackHandler } from 'react-native';
+import type { ReactNode } from 'react';
 import { updateSettings } from '../../core/settings/settings';
 import { hasLocationAccess, requestAlwaysAccess } from '../../core/tracking/permissions';
 import { useServices } from '../../services/ServicesContext';
 import { useSettings } from '../../services/SettingsContext';
 import { Button } from '../../ui/Button';
+import { useAndroidBack } from '../../ui/useAndroidBack';
 import { useRecordingStatus } from '../recording/useRecordingStatus';
 import { OnboardingLayout } from './OnboardingLayout';
 import { ONBOARDING_PAGES, ONBOARDING_STEPS, type OnboardingStep } from './onboardingPages';
@@ -33,22 +33,16 @@ export function OnboardingScreen(): ReactNode {
       goToStep(hasLocationAccess(permission) ? 'notifications' : 'locationDenied'),
   });
   const openSettings = useMutation({ mutationFn: () => permissions.openAppSettings() });
-  const { mutate: finish } = useMutation({
+  const { mutate: finishOnboarding } = useMutation({
     mutationFn: () => updateSettings(database.db, { onboarded: 1 }),
   });
   const requestNotifications = useMutation({
     mutationFn: () => notifier.requestPermission(),
-    onSettled: () => finish(),
+    onSettled: () => finishOnboarding(),
   });
 
-  useEffect(() => {
-    if (previousStep === null) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      goToStep(previousStep);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [previousStep, goToStep]);
+  const goBack = (): void => goToStep(previousStep ?? step);
+  useAndroidBack(previousStep !== null, goBack);
 
   const buttons: Record<OnboardingStep, ReactNode> = {
     introduction: <Button label="Continue" onPress={() => goToStep('privacy')} />,
@@ -76,13 +70,13 @@ export function OnboardingScreen(): ReactNode {
           isBusy={requestNotifications.isPending}
           onPress={requestNotifications.mutate}
         />
-        <Button label="Not now" variant="quiet" onPress={finish} />
+        <Button label="Not now" variant="quiet" onPress={finishOnboarding} />
       </>
     ),
   };
 
   return (
-    <OnboardingLayout step={step} onBack={previousStep && (() => goToStep(previousStep))}>
+    <OnboardingLayout step={step} onBack={previousStep === null ? null : goBack}>
       {buttons[step]}
     </OnboardingLayout>
   );

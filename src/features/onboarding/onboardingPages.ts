@@ -25,7 +25,7 @@ export const ONBOARDING_STEPS = [
 
 export type OnboardingStep = (typeof ONBOARDING_STEPS)[number];
 
-interface Point {
+interface Feature {
   icon: IconGlyph;
   title: string;
   description: string;
@@ -37,14 +37,14 @@ interface OnboardingPage {
   previousStep: OnboardingStep | null;
   title: string;
   banner?: { icon: IconGlyph; title: string; message: string };
-  points: Point[];
+  features: Feature[];
 }
 
 export const PROGRESS_STEP_COUNT = 4;
 
 const IS_ANDROID = Platform.OS === 'android';
 
-const RECORDING_NOTICE: Point = {
+const RECORDING_NOTICE: Feature = {
   icon: MapPin,
   title: 'A quiet notice while recording',
   description: 'It makes no sound, and shows that recording is running.',
@@ -55,7 +55,7 @@ export const ONBOARDING_PAGES: Record<OnboardingStep, OnboardingPage> = {
     progressIndex: 0,
     previousStep: null,
     title: 'A journal that keeps itself.',
-    points: [
+    features: [
       { icon: MapPin, title: 'No check-ins', description: 'Your stops are filed by day.' },
       {
         icon: Smartphone,
@@ -73,7 +73,7 @@ export const ONBOARDING_PAGES: Record<OnboardingStep, OnboardingPage> = {
     progressIndex: 1,
     previousStep: 'introduction',
     title: 'Yours alone.',
-    points: [
+    features: [
       {
         icon: Smartphone,
         title: 'Your journal stays here',
@@ -97,7 +97,7 @@ export const ONBOARDING_PAGES: Record<OnboardingStep, OnboardingPage> = {
     progressIndex: 2,
     previousStep: 'privacy',
     title: 'Let it notice where you stop.',
-    points: [
+    features: [
       {
         icon: SunMoon,
         title: IS_ANDROID ? 'Allow all the time' : 'Always allow',
@@ -126,7 +126,7 @@ export const ONBOARDING_PAGES: Record<OnboardingStep, OnboardingPage> = {
       title: 'Location is off',
       message: 'Only stops that you add are kept.',
     },
-    points: [
+    features: [
       { icon: MapPinPlus, title: 'Add your own stops', description: 'Pick a spot on the map.' },
       {
         icon: NotebookPen,
@@ -139,7 +139,7 @@ export const ONBOARDING_PAGES: Record<OnboardingStep, OnboardingPage> = {
     progressIndex: 3,
     previousStep: 'location',
     title: 'A nudge, once in a while.',
-    points: [
+    features: [
       ...(IS_ANDROID ? [RECORDING_NOTICE] : []),
       {
         icon: Bell,

@@ -6,7 +6,7 @@ import { Chip } from '../../ui/Chip';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
-import { useSheetDraft } from '../calendar/useSheetDraft';
+import { useSheetDraft } from '../../ui/useSheetDraft';
 
 const MIN_STOP_MINUTES = 3;
 const MAX_STOP_MINUTES = 60;
@@ -61,11 +61,12 @@ export function StopThresholdSheet(props: StopThresholdSheetProps): ReactNode {
         <Text variant="caption" isCentered>
           {describeThreshold(minutes)}
         </Text>
-        <View style={styles.presets}>
+        <View role="radiogroup" aria-label="Common durations" style={styles.presets}>
           {PRESET_MINUTES.map((preset) => (
             <Chip
               key={preset}
               label={`${preset} min`}
+              role="radio"
               isSelected={preset === minutes}
               onPress={() => setMinutes(preset)}
             />

@@ -18,16 +18,16 @@ export function useRecording(): void {
 
   // Android refuses to start its foreground service from the background. After a failure the next
   // foreground retries, and the recording status reports that no location arrives.
-  const sync = useEffectEvent(() => {
+  const syncInForeground = useEffectEvent(() => {
     if (!isAppInBackground()) syncRecording(services).catch(() => undefined);
   });
 
   useOnForeground(() => syncRecording(services));
-  useEffect(() => permissions.subscribeToChanges(() => sync()), [permissions]);
+  useEffect(() => permissions.subscribeToChanges(() => syncInForeground()), [permissions]);
   useEffect(() => {
     if (syncedConfigurationRef.current === configuration) return;
     syncedConfigurationRef.current = configuration;
-    sync();
+    syncInForeground();
   }, [configuration]);
 
   // A still phone sends no events in Low-power mode, so only the clock can open its stop.

@@ -1,8 +1,5 @@
 import { router } from 'expo-router';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { getDistanceMeters } from '../../core/geo/coordinate';
 import type { StopDetail } from '../../core/stops/loadStopDetail';
 import { getDominantStop, mergeStops } from '../../core/stops/mergeStops';
@@ -10,11 +7,9 @@ import type { Stop } from '../../core/stops/stop';
 import { useFormatter } from '../../services/LocaleContext';
 import { useNowMs } from '../../services/useClockValue';
 import { Button } from '../../ui/Button';
-import { Icon } from '../../ui/Icon';
+import { RadioCard, RadioCardGroup } from '../../ui/RadioCard';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
-import { createThemedStyles, RADII } from '../../ui/theme';
-import { Touchable } from '../../ui/Touchable';
 import { EditError } from './EditError';
 import { formatStopSpan } from './formatStopSpan';
 import type { StopSheetProps } from './stopSheet';
@@ -42,7 +37,6 @@ function listMergeOptions({ stop, previous, next }: StopDetail): MergeOption[] {
 
 function MergeForm({ detail, onSaved }: { detail: StopDetail; onSaved: () => void }): ReactNode {
   const { stop } = detail;
-  const styles = useStyles();
   const formatter = useFormatter();
   const nowMs = useNowMs();
   const options = listMergeOptions(detail);
@@ -69,33 +63,18 @@ function MergeForm({ detail, onSaved }: { detail: StopDetail; onSaved: () => voi
 
   return (
     <>
-      <View role="radiogroup" aria-label="Stop to merge with" style={styles.options}>
-        {options.map(({ label, other, distanceMeters }) => {
-          const isSelected = other.id === selectedStopId;
-          return (
-            <Touchable
-              key={other.id}
-              role="radio"
-              aria-checked={isSelected}
-              onPress={() => setSelectedStopId(other.id)}
-              style={[styles.option, isSelected && styles.selectedOption]}
-            >
-              <View style={styles.labels}>
-                <Text variant="label" color="textSecondary">
-                  {label} · {formatter.formatDistance(distanceMeters)} away
-                </Text>
-                <Text variant="heading">{other.displayName}</Text>
-                <Text variant="caption">{formatStopSpan(formatter, other, stop.day)}</Text>
-              </View>
-              <Icon
-                icon={isSelected ? CircleCheck : Circle}
-                color={isSelected ? 'accent' : 'textSecondary'}
-                size={24}
-              />
-            </Touchable>
-          );
-        })}
-      </View>
+      <RadioCardGroup label="Stop to merge with">
+        {options.map(({ label, other, distanceMeters }) => (
+          <RadioCard
+            key={other.id}
+            label={`${label} · ${formatter.formatDistance(distanceMeters)} away`}
+            title={other.displayName}
+            subtitle={formatStopSpan(formatter, other, stop.day)}
+            isSelected={other.id === selectedStopId}
+            onSelect={() => setSelectedStopId(other.id)}
+          />
+        ))}
+      </RadioCardGroup>
       <Text color="textSecondary" aria-live="polite">
         {selected
           ? describeResult(selected)
@@ -119,18 +98,3 @@ export function MergeSheet({ detail, isVisible, onClose }: StopSheetProps): Reac
     </Sheet>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  options: { gap: 8, marginTop: 4 },
-  option: {
-    padding: 16,
-    borderRadius: RADII.card,
-    borderWidth: 1.5,
-    borderColor: colors.border,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-  },
-  selectedOption: { borderColor: colors.accent, backgroundColor: colors.accentContainer },
-  labels: { flex: 1, gap: 2 },
-}));

@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { toZonedTime } from '../../core/time/timeZones';
 import { getLocalDay } from '../../core/time/zonedTime';
 import { useFormatter } from '../../services/LocaleContext';
@@ -26,11 +26,17 @@ export function MomentField({ label, epochMs, timeZone, onChange }: MomentFieldP
   const clockTime = formatter.formatTime(time);
   const day = formatter.formatRelativeDay(getLocalDay(time), 'medium');
 
+  function openPicker(): void {
+    // The keyboard of a text field beside this one would cover half of the picker.
+    Keyboard.dismiss();
+    setIsPickerVisible(true);
+  }
+
   return (
     <View style={styles.field}>
       <Touchable
         aria-label={`${label}: ${clockTime}, ${day}`}
-        onPress={() => setIsPickerVisible(true)}
+        onPress={openPicker}
         style={styles.tile}
       >
         <View style={styles.labels}>

@@ -10,6 +10,9 @@ import { Text } from '../../ui/Text';
 import { createThemedStyles, RADII, SCREEN_MARGIN } from '../../ui/theme';
 import { PositionPicker } from '../map/PositionPicker';
 
+/** The screen does not scroll, so larger text would leave no height for the map. */
+const MAX_DESCRIPTION_FONT_SCALE = 1.5;
+
 interface PickerLayoutProps {
   title: string;
   description: string;
@@ -27,14 +30,18 @@ export function PickerLayout(props: PickerLayoutProps): ReactNode {
     <Screen>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={styles.header}>
-          <View style={styles.titles}>
-            <Text variant="title" role="heading">
-              {title}
-            </Text>
-            <Text color="textSecondary">{description}</Text>
-          </View>
           <IconButton icon={X} label="Close" variant="muted" onPress={navigateBack} />
+          <Text variant="title" role="heading" style={styles.fill}>
+            {title}
+          </Text>
         </View>
+        <Text
+          color="textSecondary"
+          maxFontSizeMultiplier={MAX_DESCRIPTION_FONT_SCALE}
+          style={styles.description}
+        >
+          {description}
+        </Text>
         <View style={styles.mapFrame}>
           <PositionPicker
             initialCoordinate={initialCoordinate}
@@ -51,13 +58,13 @@ export function PickerLayout(props: PickerLayoutProps): ReactNode {
 const useStyles = createThemedStyles((colors) => ({
   fill: { flex: 1 },
   header: {
-    paddingHorizontal: SCREEN_MARGIN,
-    paddingTop: 8,
-    paddingBottom: 16,
+    paddingHorizontal: 16,
+    paddingVertical: 8,
     flexDirection: 'row',
+    alignItems: 'center',
     gap: 12,
   },
-  titles: { flex: 1, paddingTop: 7, gap: 4 },
+  description: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 14 },
   mapFrame: {
     flex: 1,
     marginHorizontal: 8,

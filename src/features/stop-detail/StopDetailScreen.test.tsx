@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { COORDINATE_A, insertEntryRow } from '../../../test/support/factories';
+import { pressButton } from '../../../test/support/pressButton';
 import { createTestServices, renderApp } from '../../../test/support/renderApp';
 import {
   insertStopBetween,
@@ -7,7 +8,7 @@ import {
   listStopIntervals,
   toTestMs,
 } from '../../../test/support/stopEditing';
-import { chooseTime, pressButton } from '../../../test/support/stopScreens';
+import { chooseTime } from '../../../test/support/stopScreens';
 import { findEntry } from '../../core/entries/entryQueries';
 import { offsetCoordinate } from '../../core/geo/coordinate';
 import { findStop } from '../../core/stops/stopQueries';
@@ -234,8 +235,8 @@ test('looks up a deferred place when its stop is opened', async () => {
   expect(await screen.findByRole('button', { name: 'Harbour Café, rename' })).toBeVisible();
 });
 
-test.each(['/stop/unknown', '/move-pin'])('%s says that the stop is gone', async (url) => {
+test.each(['/stop/unknown', '/move-pin'])('%s says that the stop does not exist', async (url) => {
   await renderApp(await createTestServices(), url);
 
-  expect(await screen.findByText('This stop is gone')).toBeVisible();
+  expect(await screen.findByText('This stop is no longer here')).toBeVisible();
 });

@@ -3,12 +3,12 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Entry } from '../../core/entries/entry';
-import { Chip } from '../../ui/Chip';
 import { IconBadge } from '../../ui/IconBadge';
 import { Text } from '../../ui/Text';
 import { SCREEN_MARGIN } from '../../ui/theme';
 import { EntryGroupView } from '../entries/EntryGroupView';
 import { groupEntries, type EntryGroup } from '../entries/groupEntries';
+import { TagList } from '../entries/TagList';
 
 interface StopEntryListProps {
   entries: Entry[];
@@ -46,11 +46,7 @@ function TagSummary({ groups }: { groups: EntryGroup[] }): ReactNode {
       <Text variant="overline" role="heading">
         Tags at this stop
       </Text>
-      <View style={styles.tags}>
-        {[...new Set(tagLists.flat())].sort().map((tag) => (
-          <Chip key={tag} label={`#${tag}`} variant="accent" size="small" />
-        ))}
-      </View>
+      <TagList tags={[...new Set(tagLists.flat())].sort()} />
     </View>
   );
 }
@@ -92,5 +88,4 @@ const styles = StyleSheet.create({
   empty: { paddingHorizontal: 56, paddingTop: 40, alignItems: 'center', gap: 4 },
   emptyTitle: { marginTop: 10 },
   tagSummary: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 28, gap: 10 },
-  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

@@ -24,7 +24,7 @@ export function StopFooter({ stop }: { stop: Stop }): ReactNode {
       <Button
         label="Add entry"
         icon={Plus}
-        onPress={() => router.push({ pathname: '/composer', params: { stopId: stop.id } })}
+        onPress={() => router.navigate({ pathname: '/composer', params: { stopId: stop.id } })}
         style={styles.button}
       />
       {stop.departure === null && (

@@ -58,7 +58,9 @@ export function StopHeader({ detail, mapHeight, onOpenSheet }: StopHeaderProps):
             variant="accent"
             size="small"
             trailingIcon={ChevronRight}
-            onPress={() => router.push({ pathname: '/place/[id]', params: { id: stop.placeId } })}
+            onPress={() =>
+              router.navigate({ pathname: '/place/[id]', params: { id: stop.placeId } })
+            }
           />
         </View>
         <Touchable

@@ -8,8 +8,8 @@ import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { ErrorState } from '../../ui/ErrorState';
 import { LoadingState } from '../../ui/LoadingState';
+import { ModalFrame } from '../../ui/ModalFrame';
 import { navigateBack } from '../../ui/navigateBack';
-import { ModalFrame } from './ModalFrame';
 
 interface StopLoaderProps {
   /** A route parameter, which a link can omit or repeat. */
@@ -37,7 +37,7 @@ export function StopLoader({ stopId, children }: StopLoaderProps): ReactNode {
       {query.isSuccess && (
         <EmptyState
           icon={MapPinOff}
-          title="This stop is gone"
+          title="This stop is no longer here"
           message="It was deleted, or merged with another stop."
         >
           <Button label="Go back" variant="secondary" onPress={navigateBack} />

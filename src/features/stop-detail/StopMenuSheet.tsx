@@ -34,7 +34,7 @@ export function StopMenuSheet({
     {
       label: 'Move the pin',
       icon: MapPin,
-      onPress: () => router.push({ pathname: '/move-pin', params: { stopId: stop.id } }),
+      onPress: () => router.navigate({ pathname: '/move-pin', params: { stopId: stop.id } }),
     },
     canMerge && {
       label: 'Merge with another stop',

@@ -23,10 +23,9 @@ interface StopTopBarProps {
 export function StopTopBar({ title, isOpaque, onOpenMenu }: StopTopBarProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const backgroundStyle = useAnimatedStyle(
-    () => ({ opacity: withTiming(isOpaque ? 1 : 0, { duration: FADE_DURATION_MS }) }),
-    [isOpaque],
-  );
+  const backgroundStyle = useAnimatedStyle(() => ({
+    opacity: withTiming(isOpaque ? 1 : 0, { duration: FADE_DURATION_MS }),
+  }));
   const buttonVariant = isOpaque ? 'plain' : 'floating';
 
   return (

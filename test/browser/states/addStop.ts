@@ -47,4 +47,13 @@ export const states: ScreenState[] = [
       await app.waitForText('When were you here?');
     },
   },
+  {
+    name: 'add-stop-error',
+    async setUp(app) {
+      await app.open({ journal: 'empty' });
+      await app.failQueries('from "stops"');
+      await app.navigate(PAST_STOP_PATH);
+      await app.waitForText('The map could not be opened');
+    },
+  },
 ];

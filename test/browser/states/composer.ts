@@ -1,3 +1,4 @@
+import { lengthenContent, LONG_PLACE_NAME, LONG_TAGS, LONG_TEXT } from '../longContent';
 import type { PreviewPage } from '../PreviewPage';
 import type { ScreenState } from '../screenState';
 
@@ -18,8 +19,13 @@ async function startRecording(app: PreviewPage) {
   await openComposer(app);
   await app.tap('Voice');
   await app.getControl('Stop recording').waitFor();
-  await app.page.evaluate(() => window.preview.services.clock.advanceBy(42_000));
-  await app.waitForText(/^0:4\d$/);
+  await app.page.evaluate(() => {
+    const { clock } = window.preview.services;
+    // Chromium drops a colour scheme change while the panel renders, so the clock stands still.
+    const nowMs = clock.getNowMs() + 42_000;
+    clock.getNowMs = () => nowMs;
+  });
+  await app.waitForText(/^0:[45]\d$/);
 }
 
 async function openEditor(app: PreviewPage) {
@@ -181,6 +187,34 @@ export const states: ScreenState[] = [
       await writeNote(app);
       await app.page.evaluate(() => window.preview.router.push('/composer'));
       await app.waitForText('Unfinished entry');
+    },
+  },
+  {
+    name: 'composer-long-content',
+    async setUp(app) {
+      await openComposer(app);
+      await lengthenContent(app);
+      await app.page.getByLabel('Entry text').fill(LONG_TEXT.slice(0, 250));
+      await app.page.getByLabel('Tags', { exact: true }).fill(`${LONG_TAGS.join()},`);
+      await app.getControl(`Place: ${LONG_PLACE_NAME}`).waitFor();
+    },
+  },
+  {
+    name: 'composer-save-failed',
+    async setUp(app) {
+      await writeNote(app);
+      await app.failQueries('insert into "entries"');
+      await app.tap('Save');
+      await app.waitForText('This entry could not be saved');
+    },
+  },
+  {
+    name: 'composer-error',
+    async setUp(app) {
+      await app.open({ journal: 'empty' });
+      await app.failQueries('from "entries"');
+      await app.navigate('/composer?entryId=unknown');
+      await app.waitForText('This entry could not be opened');
     },
   },
 ];

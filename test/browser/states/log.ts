@@ -1,3 +1,4 @@
+import { lengthenContent, LONG_PLACE_NAME } from '../longContent';
 import type { PreviewPage } from '../PreviewPage';
 import type { ScreenState } from '../screenState';
 
@@ -115,6 +116,39 @@ export const states: ScreenState[] = [
       await app.open();
       await app.tap('Choose a day');
       await app.getControl(/11 June, recorded/).waitFor();
+    },
+  },
+  {
+    name: 'log-long-content',
+    async setUp(app) {
+      await app.open();
+      await lengthenContent(app);
+      await app.waitForText(LONG_PLACE_NAME);
+    },
+  },
+  {
+    name: 'log-long-date',
+    async setUp(app) {
+      await app.open({ path: '/?day=2026-09-23' });
+      await app.waitForText('Wednesday');
+    },
+  },
+  {
+    name: 'log-calendar-months',
+    async setUp(app) {
+      await app.open({ journal: 'empty' });
+      await app.tap('Choose a day');
+      await app.tap(/choose a month and year/);
+      await app.getControl('Previous year').waitFor();
+    },
+  },
+  {
+    name: 'log-error',
+    async setUp(app) {
+      await app.open({ journal: 'empty' });
+      await app.failQueries('from "stops"');
+      await app.tap('Previous day');
+      await app.waitForText('This day could not be opened');
     },
   },
 ];

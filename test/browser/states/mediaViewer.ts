@@ -1,3 +1,4 @@
+import { lengthenContent, LONG_PLACE_NAME } from '../longContent';
 import type { PreviewPage } from '../PreviewPage';
 import type { ScreenState } from '../screenState';
 
@@ -42,4 +43,35 @@ export const states: ScreenState[] = [
     },
   },
   { name: 'media-viewer-video', setUp: (app) => openSavedMedia(app, 'Video') },
+  {
+    name: 'media-viewer-long-content',
+    async setUp(app) {
+      await openSavedMedia(app, 'Photo');
+      await lengthenContent(app);
+      await app.page.getByRole('heading', { name: LONG_PLACE_NAME }).waitFor();
+    },
+  },
+  {
+    name: 'media-viewer-missing-file',
+    async setUp(app) {
+      await openSavedMedia(app, 'Photo');
+      await app.page.evaluate(() =>
+        window.preview.db
+          .updateTable('entries')
+          .set({ media_path: 'media/missing.jpg' })
+          .where('type', '=', 'photo')
+          .execute(),
+      );
+      await app.waitForText('This photo could not be shown');
+    },
+  },
+  {
+    name: 'media-viewer-error',
+    async setUp(app) {
+      await app.open({ journal: 'empty' });
+      await app.failQueries('from "entries"');
+      await app.navigate('/viewer?entryId=unknown');
+      await app.waitForText('This photo or video could not be opened');
+    },
+  },
 ];

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
-import { useColors } from '../../ui/theme';
+import { useColors } from './theme';
 
 /** Each shape stands with its base at (`x`, `y`). */
 interface ShapeProps {

@@ -1,9 +1,9 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { IconButton } from '../../ui/IconButton';
-import { navigateBack } from '../../ui/navigateBack';
-import { Screen } from '../../ui/Screen';
+import { IconButton } from './IconButton';
+import { navigateBack } from './navigateBack';
+import { Screen } from './Screen';
 
 /** A close button above a loading, error or empty state. */
 export function ModalFrame({ children }: { children: ReactNode }): ReactNode {
