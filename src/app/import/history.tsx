@@ -1,1 +1,1 @@
-export { HistoryImportScreen as default } from '../../features/import/HistoryImportScreen';
+export { HistoryImportScreen as default } from '../../features/import/history/HistoryImportScreen';

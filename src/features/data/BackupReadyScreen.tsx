@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import FileArchive from 'lucide-react-native/icons/file-archive';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
@@ -40,7 +39,7 @@ export function BackupReadyScreen({ backup, hasPassword }: BackupReadyScreenProp
   return (
     <FormScreen
       title="Backup ready"
-      description="It is only on this phone so far. Save it somewhere else, such as a computer or a drive that you trust."
+      description="It is still only on this phone. Save it to a computer or a drive that you trust."
       footer={
         <Button
           label="Save or share"
@@ -51,7 +50,6 @@ export function BackupReadyScreen({ backup, hasPassword }: BackupReadyScreenProp
       }
     >
       <ExportedFileCard
-        icon={FileArchive}
         path={backup.path}
         details={[
           formatter.formatBytes(backup.sizeBytes),

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { pressButton } from '../../../test/support/dataScreens';
 import { insertStopRow } from '../../../test/support/factories';
+import { pressButton } from '../../../test/support/pressButton';
 import { createTestServices, renderApp } from '../../../test/support/renderApp';
 import { TEST_NOW_MS } from '../../../test/support/testJournal';
 import { DAY_MS } from '../../core/time/durations';

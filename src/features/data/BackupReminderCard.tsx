@@ -9,7 +9,7 @@ import { useSettings } from '../../services/SettingsContext';
 import { useNowMs } from '../../services/useClockValue';
 import { Button } from '../../ui/Button';
 import { FeatureRow } from '../../ui/FeatureRow';
-import { PaddedCard } from './PaddedCard';
+import { PaddedCard } from '../../ui/PaddedCard';
 
 export function BackupReminderCard(): ReactNode {
   const { database, clock } = useServices();
@@ -33,7 +33,7 @@ export function BackupReminderCard(): ReactNode {
       />
       <View style={styles.actions}>
         <Button label="Not now" variant="quiet" size="small" onPress={dismissal.mutate} />
-        <Button label="Export backup" size="small" onPress={() => router.push('/backup')} />
+        <Button label="Export backup" size="small" onPress={() => router.navigate('/backup')} />
       </View>
     </PaddedCard>
   );

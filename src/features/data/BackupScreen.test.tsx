@@ -4,7 +4,8 @@ import {
   insertSmallJournal,
   restoreBackupBytes,
 } from '../../../test/support/backups';
-import { pressButton, readSharedFile } from '../../../test/support/dataScreens';
+import { readSharedFile } from '../../../test/support/dataScreens';
+import { pressButton } from '../../../test/support/pressButton';
 import { createTestServices, renderApp } from '../../../test/support/renderApp';
 import { getSettings } from '../../core/settings/settings';
 
@@ -68,7 +69,8 @@ test.each([
   expect(await screen.findByText(message)).toBeVisible();
 });
 
-test('cancelling returns to the form', async () => {
+/** Starts a backup that stays in its second step until it is cancelled. */
+async function startPausedBackup() {
   const { archiver } = await openBackupScreen();
   jest
     .spyOn(archiver, 'createArchive')
@@ -78,6 +80,18 @@ test('cancelling returns to the form', async () => {
     );
   await pressButton('Create backup');
   await screen.findByRole('progressbar', { value: { now: 30 } });
+}
+
+test('going back during a backup asks first', async () => {
+  await startPausedBackup();
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Stop backing up?')).toBeOnTheScreen();
+});
+
+test('cancelling returns to the form', async () => {
+  await startPausedBackup();
 
   await pressButton('Cancel');
 

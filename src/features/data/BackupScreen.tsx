@@ -4,16 +4,16 @@ import { createBackup, type BackupPhase } from '../../core/backup/createBackup';
 import type { JobOptions } from '../../core/storage/job';
 import { useServices } from '../../services/ServicesContext';
 import { Banner } from '../../ui/Banner';
+import { JobProgressScreen, type JobStep } from '../jobs/JobProgressScreen';
+import { useJob } from '../jobs/useJob';
 import { BackupForm } from './BackupForm';
 import { BackupReadyScreen } from './BackupReadyScreen';
 import { InsufficientStorageBanner } from './InsufficientStorageBanner';
-import { JobProgressScreen, type JobStep } from './JobProgressScreen';
-import { useJob } from './useJob';
 
 const STEPS: JobStep<BackupPhase>[] = [
-  { phase: 'reading', label: 'Reading your journal', share: 0.3 },
-  { phase: 'archiving', label: 'Packing everything into one file', share: 0.6 },
-  { phase: 'checking', label: 'Checking the file', share: 0.1 },
+  { phase: 'reading', label: 'Reading your journal', weight: 0.3 },
+  { phase: 'archiving', label: 'Packing everything into one file', weight: 0.6 },
+  { phase: 'checking', label: 'Checking the file', weight: 0.1 },
 ];
 
 export function BackupScreen(): ReactNode {
@@ -29,6 +29,7 @@ export function BackupScreen(): ReactNode {
       <JobProgressScreen
         title="Export backup"
         description="A large journal takes a few minutes. Recording carries on meanwhile."
+        activity="backing up"
         steps={STEPS}
         progress={state.progress}
         onCancel={cancel}

@@ -19,24 +19,24 @@ export function DataSettingsSection(): ReactNode {
   return (
     <Section
       title="Your data"
-      footnote="Your journal is not part of your phone’s own backup. Export a backup to keep it safe or to move to a new phone."
+      footnote="Your journal is not part of your phone’s own backup. Export a backup to keep it safe."
     >
       <ListRow
         icon={Images}
         title="Import photos or history"
-        onPress={() => router.push('/import')}
+        onPress={() => router.navigate('/import')}
       />
-      <ListRow icon={Share} title="Export GPX" onPress={() => router.push('/export-gpx')} />
+      <ListRow icon={Share} title="Export GPX" onPress={() => router.navigate('/export-gpx')} />
       <ListRow
         icon={Archive}
         title="Export backup"
         value={lastBackupAtMs === null ? 'Never' : formatter.formatTimeAgo(nowMs - lastBackupAtMs)}
-        onPress={() => router.push('/backup')}
+        onPress={() => router.navigate('/backup')}
       />
       <ListRow
         icon={ArchiveRestore}
         title="Restore backup"
-        onPress={() => router.push('/restore')}
+        onPress={() => router.navigate('/restore')}
       />
       <StorageUsageRow />
     </Section>

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { insertSmallJournal } from '../../../test/support/backups';
-import { pressButton } from '../../../test/support/dataScreens';
+import { pressButton } from '../../../test/support/pressButton';
 import { createTestServices, renderApp } from '../../../test/support/renderApp';
 
 async function typeConfirmation(text: string) {

@@ -81,7 +81,7 @@ export function DeleteAllScreen(): ReactNode {
           icon={Archive}
           title="Export a backup first"
           isDisabled={deletion.isPending}
-          onPress={() => router.push('/backup')}
+          onPress={() => router.navigate('/backup')}
         />
       </Section>
     </FormScreen>

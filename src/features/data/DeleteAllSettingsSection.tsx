@@ -11,7 +11,7 @@ export function DeleteAllSettingsSection(): ReactNode {
         icon={Trash}
         tone="danger"
         title="Delete all data"
-        onPress={() => router.push('/delete-all')}
+        onPress={() => router.navigate('/delete-all')}
       />
     </Section>
   );

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { pressButton } from '../../../test/support/dataScreens';
 import { insertStopRow } from '../../../test/support/factories';
+import { pressButton } from '../../../test/support/pressButton';
 import { createTestServices, renderApp } from '../../../test/support/renderApp';
 import { TEST_NOW_MS } from '../../../test/support/testJournal';
 import { DAY_MS } from '../../core/time/durations';
@@ -23,7 +23,7 @@ test('a range without data says so', async () => {
 test('a free user can export everything, back to the first recorded day', async () => {
   await openWithStop(400);
 
-  await fireEvent.press(await screen.findByRole('checkbox', { name: 'Everything' }));
+  await fireEvent.press(await screen.findByRole('radio', { name: 'Everything' }));
   await pressButton('Create GPX file');
 
   expect(await screen.findByText('journal-2025-03-30-to-2026-05-04.gpx')).toBeVisible();

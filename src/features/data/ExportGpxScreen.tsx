@@ -1,6 +1,5 @@
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Route from 'lucide-react-native/icons/route';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
 import { exportGpx, GPX_MIME_TYPE } from '../../core/export/exportGpx';
@@ -11,14 +10,15 @@ import { useServices } from '../../services/ServicesContext';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { FormScreen } from '../../ui/FormScreen';
+import { getPastMonth } from '../day-range/getPastMonth';
+import { JobProgressScreen, type JobStep } from '../jobs/JobProgressScreen';
+import { useJob } from '../jobs/useJob';
 import { ExportedFileCard } from './ExportedFileCard';
-import { getPastMonth, GpxRangeForm } from './GpxRangeForm';
-import { JobProgressScreen, type JobStep } from './JobProgressScreen';
-import { useJob } from './useJob';
+import { GpxRangeForm } from './GpxRangeForm';
 import { useShareFile } from './useShareFile';
 
 const STEPS: JobStep<'writing'>[] = [
-  { phase: 'writing', label: 'Writing stops and routes', share: 1 },
+  { phase: 'writing', label: 'Writing stops and routes', weight: 1 },
 ];
 
 export function ExportGpxScreen(): ReactNode {
@@ -37,6 +37,7 @@ export function ExportGpxScreen(): ReactNode {
       <JobProgressScreen
         title="Export GPX"
         description="Several years can take a minute or two."
+        activity="exporting"
         steps={STEPS}
         progress={state.progress}
         onCancel={cancel}
@@ -63,7 +64,6 @@ export function ExportGpxScreen(): ReactNode {
         }
       >
         <ExportedFileCard
-          icon={Route}
           path={result.path}
           details={[
             formatter.formatCount(result.waypointCount, 'stop'),

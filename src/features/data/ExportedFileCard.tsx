@@ -1,31 +1,25 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../../ui/Card';
-import type { IconGlyph } from '../../ui/Icon';
-import { IconBadge } from '../../ui/IconBadge';
 import { Text } from '../../ui/Text';
+import { ExportedFileArtwork } from './ExportedFileArtwork';
 
-interface ExportedFileCardProps {
-  icon: IconGlyph;
+export function ExportedFileCard({
+  path,
+  details,
+}: {
   path: string;
   details: string[];
-}
-
-export function ExportedFileCard({ icon, path, details }: ExportedFileCardProps): ReactNode {
+}): ReactNode {
   return (
-    <Card accessible style={styles.card}>
-      <IconBadge icon={icon} tone="route" size={64} />
-      <Text variant="button" isCentered style={styles.name}>
-        {path.slice(path.lastIndexOf('/') + 1)}
-      </Text>
-      <Text variant="caption" isCentered>
-        {details.join(' · ')}
-      </Text>
+    <Card accessible>
+      <ExportedFileArtwork />
+      <View style={styles.labels}>
+        <Text variant="button">{path.slice(path.lastIndexOf('/') + 1)}</Text>
+        <Text variant="caption">{details.join(' · ')}</Text>
+      </View>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
-  card: { alignItems: 'center', paddingHorizontal: 16, paddingVertical: 28, gap: 4 },
-  name: { marginTop: 12 },
-});
+const styles = StyleSheet.create({ labels: { padding: 16, gap: 4 } });

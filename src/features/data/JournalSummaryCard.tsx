@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { JournalSummary } from '../../core/storage/journalSummary';
 import { useFormatter } from '../../services/LocaleContext';
+import { PaddedCard } from '../../ui/PaddedCard';
 import { Text } from '../../ui/Text';
-import { formatDayRange } from './formatDayRange';
-import { PaddedCard } from './PaddedCard';
+import { createCountTotal, Totals } from '../../ui/Totals';
+import { formatDayRange } from '../day-range/formatDayRange';
 
 interface JournalSummaryCardProps {
   title: string;
@@ -13,11 +14,11 @@ interface JournalSummaryCardProps {
 
 export function JournalSummaryCard({ title, summary }: JournalSummaryCardProps): ReactNode {
   const formatter = useFormatter();
-  const figures = [
-    { count: summary.stopCount, singular: 'stop', plural: 'stops' },
-    { count: summary.placeCount, singular: 'place', plural: 'places' },
-    { count: summary.entryCount, singular: 'entry', plural: 'entries' },
-    { count: summary.mediaCount, singular: 'media file', plural: 'media files' },
+  const totals = [
+    createCountTotal(formatter, summary.stopCount, 'stop'),
+    createCountTotal(formatter, summary.placeCount, 'place'),
+    createCountTotal(formatter, summary.entryCount, 'entry', 'entries'),
+    createCountTotal(formatter, summary.mediaCount, 'media file'),
   ];
 
   return (
@@ -28,19 +29,11 @@ export function JournalSummaryCard({ title, summary }: JournalSummaryCardProps):
           {summary.dayRange ? formatDayRange(formatter, summary.dayRange) : 'Nothing recorded'}
         </Text>
       </View>
-      <View style={styles.figures}>
-        {figures.map(({ count, singular, plural }) => (
-          <View key={plural} accessible>
-            <Text variant="title">{formatter.formatNumber(count)}</Text>
-            <Text variant="caption">{count === 1 ? singular : plural}</Text>
-          </View>
-        ))}
-      </View>
+      <Totals totals={totals} />
     </PaddedCard>
   );
 }
 
 const styles = StyleSheet.create({
   titles: { gap: 2 },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: 12 },
 });

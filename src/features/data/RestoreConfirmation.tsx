@@ -62,18 +62,18 @@ export function RestoreConfirmation(props: RestoreConfirmationProps): ReactNode 
         </>
       }
     >
+      {currentSummary?.dayRange !== null && (
+        <Banner
+          icon={TriangleAlert}
+          title="This replaces your journal"
+          message="Anything that is not in the backup is deleted. This cannot be undone."
+        />
+      )}
       <JournalSummaryCard
         title={`Backup of ${formatter.formatDay(createdDay, 'date')}`}
         summary={restore.summary}
       />
       {currentSummary && <JournalSummaryCard title="On this phone now" summary={currentSummary} />}
-      {currentSummary?.dayRange !== null && (
-        <Banner
-          icon={TriangleAlert}
-          title="The journal on this phone is replaced"
-          message="Anything that is not in the backup is deleted. This cannot be undone."
-        />
-      )}
     </FormScreen>
   );
 }

@@ -1,7 +1,7 @@
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import FileX from 'lucide-react-native/icons/file-x';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
-import Replace from 'lucide-react-native/icons/replace';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactNode } from 'react';
@@ -10,8 +10,8 @@ import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { FeatureRow } from '../../ui/FeatureRow';
 import { FormScreen } from '../../ui/FormScreen';
+import { PaddedCard } from '../../ui/PaddedCard';
 import { InsufficientStorageBanner } from './InsufficientStorageBanner';
-import { PaddedCard } from './PaddedCard';
 
 export type RestoreProblem = PrepareRestoreResult | { status: 'failed' };
 
@@ -76,7 +76,7 @@ export function RestoreIntroduction(props: RestoreIntroductionProps): ReactNode 
           description="You see what the backup holds before anything changes."
         />
         <FeatureRow
-          icon={Replace}
+          icon={ArchiveRestore}
           title="Replaces this journal"
           description="Stops and entries that are not in the backup are deleted."
         />

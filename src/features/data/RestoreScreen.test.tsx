@@ -6,7 +6,7 @@ import {
   insertSmallJournal,
   readJournalContent,
 } from '../../../test/support/backups';
-import { pressButton } from '../../../test/support/dataScreens';
+import { pressButton } from '../../../test/support/pressButton';
 import { createTestServices, renderApp } from '../../../test/support/renderApp';
 
 async function createSourceBackup(password: string | null = null) {
@@ -72,7 +72,15 @@ test('a backup of a newer version adds a line about updating the app', async () 
   expect(screen.getByText(/Update the app/)).toBeVisible();
 });
 
-test('a wrong password says so, and the right one then opens the backup', async () => {
+test('a wrong password says so', async () => {
+  await chooseBackup(await createSourceBackup('correct horse'));
+
+  await submitPassword('wrong horse');
+
+  expect(await screen.findByText('That password is wrong. Try again.')).toBeVisible();
+});
+
+test('the right password opens the backup after a wrong one', async () => {
   await chooseBackup(await createSourceBackup('correct horse'));
 
   await submitPassword('wrong horse');

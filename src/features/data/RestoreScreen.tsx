@@ -5,16 +5,16 @@ import { createRestoreSession, type RestoreSession } from '../../core/backup/res
 import type { JobOptions } from '../../core/storage/job';
 import { useServices } from '../../services/ServicesContext';
 import { useShowToast } from '../../ui/Toast';
-import { JobProgressScreen, type JobStep } from './JobProgressScreen';
+import { JobProgressScreen, type JobStep } from '../jobs/JobProgressScreen';
+import { useJob } from '../jobs/useJob';
 import { RestoreConfirmation } from './RestoreConfirmation';
 import { RestoreIntroduction, type RestoreProblem } from './RestoreIntroduction';
 import { RestorePasswordForm } from './RestorePasswordForm';
-import { useJob } from './useJob';
 
 const STEPS: JobStep<RestorePhase>[] = [
-  { phase: 'extracting', label: 'Unpacking the backup', share: 0.5 },
-  { phase: 'checking', label: 'Checking every stop and entry', share: 0.4 },
-  { phase: 'indexing', label: 'Preparing search', share: 0.1 },
+  { phase: 'extracting', label: 'Unpacking the backup', weight: 0.5 },
+  { phase: 'checking', label: 'Checking every stop and entry', weight: 0.4 },
+  { phase: 'indexing', label: 'Preparing search', weight: 0.1 },
 ];
 
 interface Attempt {
@@ -60,6 +60,7 @@ export function RestoreScreen(): ReactNode {
       <JobProgressScreen
         title="Restore backup"
         description="Nothing in your journal changes until you confirm."
+        activity="restoring"
         steps={STEPS}
         progress={state.progress}
         onCancel={cancel}

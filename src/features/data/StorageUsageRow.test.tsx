@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton } from '../../../test/support/dataScreens';
 import { insertEntryRow } from '../../../test/support/factories';
+import { pressButton } from '../../../test/support/pressButton';
 import { createTestServices, renderApp } from '../../../test/support/renderApp';
 
 async function createServicesWithMedia() {

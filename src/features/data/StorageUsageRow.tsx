@@ -13,7 +13,7 @@ const KINDS: { key: keyof StorageUsage; label: string; color: ColorName }[] = [
   { key: 'photoBytes', label: 'Photos', color: 'accent' },
   { key: 'recordingBytes', label: 'Recordings', color: 'route' },
   { key: 'fileBytes', label: 'Files', color: 'text' },
-  { key: 'otherBytes', label: 'Rest', color: 'textSecondary' },
+  { key: 'otherBytes', label: 'Other', color: 'textSecondary' },
 ];
 
 export function StorageUsageRow(): ReactNode {
@@ -47,10 +47,11 @@ export function StorageUsageRow(): ReactNode {
   );
   return (
     <View accessible style={styles.container}>
-      <View style={styles.header}>
-        <Text>Storage used</Text>
-        {usage && <Text color="textSecondary">{formatter.formatBytes(usage.totalBytes)}</Text>}
-      </View>
+      <ListRow
+        title="Storage used"
+        value={usage ? formatter.formatBytes(usage.totalBytes) : undefined}
+        style={styles.header}
+      />
       <View style={[styles.bar, usage === null && styles.emptyBar]}>
         {kinds.map(({ key, color, sizeBytes }) => (
           <View
@@ -73,7 +74,7 @@ export function StorageUsageRow(): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   container: { paddingHorizontal: 16, paddingVertical: 12, gap: 8 },
-  header: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  header: { minHeight: 0, paddingHorizontal: 0, paddingVertical: 0 },
   bar: { flexDirection: 'row', height: 8, gap: 2, borderRadius: 4, overflow: 'hidden' },
   emptyBar: { backgroundColor: colors.surfaceMuted },
   segment: { minWidth: 4 },

@@ -10,6 +10,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { FormScreen } from '../../ui/FormScreen';
 import { navigateBack } from '../../ui/navigateBack';
 import { TrailIllustration } from '../../ui/TrailIllustration';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 import { formatImportCounts, hasImportedRows } from './importText';
 import { UndoImportSheet } from './UndoImportSheet';
 
@@ -24,6 +25,12 @@ interface ImportResultScreenProps {
   children?: ReactNode;
 }
 
+const RESULT_TITLES = {
+  cancelled: 'Import cancelled',
+  failed: 'The import could not finish',
+  done: 'Import complete',
+};
+
 /** `addedRows` is null when the job added nothing. */
 function ResultMessage({
   state,
@@ -37,7 +44,7 @@ function ResultMessage({
     return (
       <EmptyState
         icon={CirclePause}
-        title="Import cancelled"
+        title={RESULT_TITLES.cancelled}
         message={`${outcome} You can import the rest now or later. Nothing is added twice.`}
       />
     );
@@ -47,7 +54,7 @@ function ResultMessage({
       <EmptyState
         icon={CircleAlert}
         tone="danger"
-        title="The import could not finish"
+        title={RESULT_TITLES.failed}
         message={`${outcome} Check that this phone has free space, then try again. Nothing is added twice.`}
       />
     );
@@ -65,7 +72,7 @@ function ResultMessage({
   return (
     <EmptyState
       illustration={<TrailIllustration />}
-      title="Import complete"
+      title={RESULT_TITLES.done}
       message={`Added ${addedRows} to your journal.`}
     />
   );
@@ -81,6 +88,7 @@ export function ImportResultScreen({
   const formatter = useFormatter();
   const [isUndoVisible, setIsUndoVisible] = useState(false);
   const hasRows = hasImportedRows(result);
+  useAnnouncement(RESULT_TITLES[result.state]);
   const isDone = result.state === 'done';
 
   const footer = (

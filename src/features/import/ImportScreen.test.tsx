@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import {
   createPlusJournal,
@@ -6,11 +6,10 @@ import {
   importFiles,
   readHistoryFixture,
 } from '../../../test/support/historyImport';
+import { pressButton } from '../../../test/support/pressButton';
 import { renderApp } from '../../../test/support/renderApp';
 import { updateImportJob } from '../../core/import/importJobs';
 import { updateSettings } from '../../core/settings/settings';
-
-const WAIT_OPTIONS = { timeout: 20_000 };
 
 async function createJournalWithImport() {
   const journal = await createPlusJournal();
@@ -19,26 +18,22 @@ async function createJournalWithImport() {
   return { db: journal.db, services: createFakeServices(journal), jobId: result!.jobId };
 }
 
-async function press(name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole('button', { name }, WAIT_OPTIONS));
-}
-
 test('Location history opens the history import', async () => {
   await renderApp((await createJournalWithImport()).services, '/import');
 
-  await press(/Location history/);
+  await pressButton(/Location history/);
 
-  expect(await screen.findByText('Export from Google Maps', {}, WAIT_OPTIONS)).toBeOnTheScreen();
+  expect(await screen.findByText('Export from Google Maps')).toBeOnTheScreen();
 });
 
 test('a past import is undone after confirmation', async () => {
   const { db, services } = await createJournalWithImport();
   await renderApp(services, '/import');
 
-  await press('Undo the import of 2 stops and 4 route points');
-  await press('Undo import');
+  await pressButton('Undo the import of 2 stops and 4 route points');
+  await pressButton('Undo import');
 
-  expect(await screen.findByText('Import undone', {}, WAIT_OPTIONS)).toBeOnTheScreen();
+  expect(await screen.findByText('The import has been undone.')).toBeOnTheScreen();
   expect(await dumpJournal(db)).toMatchObject({ stops: [], points: [] });
 });
 
@@ -48,5 +43,5 @@ test('an import that a kill interrupted is listed as stopped at the next launch'
 
   await renderApp(services, '/import');
 
-  expect(await screen.findByText(/Stopped part-way/, {}, WAIT_OPTIONS)).toBeOnTheScreen();
+  expect(await screen.findByText(/Stopped part-way/)).toBeOnTheScreen();
 });

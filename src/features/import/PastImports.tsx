@@ -11,9 +11,9 @@ import { ListRow } from '../../ui/ListRow';
 import { LoadingState } from '../../ui/LoadingState';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
-import { Touchable } from '../../ui/Touchable';
 import { MIN_TOUCH_SIZE } from '../../ui/theme';
-import { formatDayRange } from '../data/formatDayRange';
+import { Touchable } from '../../ui/Touchable';
+import { formatDayRange } from '../day-range/formatDayRange';
 import { formatImportCounts } from './importText';
 import { UndoImportSheet } from './UndoImportSheet';
 

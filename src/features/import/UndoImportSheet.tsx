@@ -29,7 +29,7 @@ export function UndoImportSheet({
   const undo = useMutation({
     mutationFn: () => undoImport(db, jobId),
     onSuccess() {
-      showToast('Import undone');
+      showToast('The import has been undone.');
       onUndone?.();
     },
     onError: () => showToast('The import could not be undone completely. Try again.'),

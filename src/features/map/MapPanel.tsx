@@ -1,6 +1,5 @@
-import { useIsFocused } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
-import { BackHandler, Platform, Pressable, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
   clamp,
@@ -11,6 +10,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { createThemedStyles, MIN_TOUCH_SIZE, RADII, SCREEN_MARGIN } from '../../ui/theme';
+import { useAndroidBack } from '../../ui/useAndroidBack';
 import type { PanelLayout } from './usePanelLayout';
 
 interface MapPanelProps {
@@ -36,8 +36,7 @@ export function MapPanel({
   children,
 }: MapPanelProps): ReactNode {
   const styles = useStyles();
-  const isFocused = useIsFocused();
-  const travel = layout.expandedHeight - layout.collapsedHeight;
+  const slideDistance = layout.expandedHeight - layout.collapsedHeight;
   const expandedFraction = useSharedValue(isExpanded ? 1 : 0);
 
   // Reanimated skips timing animations when Reduce Motion is on.
@@ -45,30 +44,24 @@ export function MapPanel({
     expandedFraction.set(withTiming(isExpanded ? 1 : 0, ANIMATION));
   }, [expandedFraction, isExpanded]);
 
-  useEffect(() => {
-    if (Platform.OS !== 'android' || !isExpanded || !isFocused) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onExpandedChange(false);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isExpanded, isFocused, onExpandedChange]);
+  useAndroidBack(isExpanded, () => onExpandedChange(false));
 
   const dragGesture = usePanGesture({
     activeOffsetY: [-8, 8],
     onUpdate: ({ changeY }) => {
       'worklet';
-      expandedFraction.set(clamp(expandedFraction.get() - changeY / travel, 0, 1));
+      expandedFraction.set(clamp(expandedFraction.get() - changeY / slideDistance, 0, 1));
     },
     onDeactivate: ({ velocityY }) => {
       'worklet';
-      const willExpand = expandedFraction.get() - (velocityY * MOMENTUM_SECONDS) / travel > 0.5;
+      const willExpand =
+        expandedFraction.get() - (velocityY * MOMENTUM_SECONDS) / slideDistance > 0.5;
       expandedFraction.set(withTiming(willExpand ? 1 : 0, ANIMATION));
       scheduleOnRN(onExpandedChange, willExpand);
     },
   });
   const positionStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: (1 - expandedFraction.get()) * travel }],
+    transform: [{ translateY: (1 - expandedFraction.get()) * slideDistance }],
   }));
 
   return (

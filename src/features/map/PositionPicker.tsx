@@ -42,12 +42,12 @@ export function PositionPicker({
     onChange(selected);
   }
 
-  function selectCentre({ latitude, longitude, latitudeDelta }: MapRegion): void {
-    const centre = { latitude, longitude };
+  function selectCenter({ latitude, longitude, latitudeDelta }: MapRegion): void {
+    const center = { latitude, longitude };
     const isChosen = coordinate
-      ? getDistanceMeters(coordinate, centre) >= MIN_MOVE_METERS
+      ? getDistanceMeters(coordinate, center) >= MIN_MOVE_METERS
       : latitudeDelta <= MAX_LATITUDE_DELTA;
-    if (isChosen) selectCoordinate(centre);
+    if (isChosen) selectCoordinate(center);
   }
 
   function openSheet(): void {
@@ -77,7 +77,7 @@ export function PositionPicker({
   return (
     <MapView
       region={region}
-      onRegionChange={selectCentre}
+      onRegionChange={selectCenter}
       accessibilityLabel="Map for choosing the position"
       fallback={fallback}
       style={style}

@@ -6,11 +6,11 @@ import { useFormatter } from '../../services/LocaleContext';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
-import { ErrorState } from '../../ui/ErrorState';
 import { FormScreen } from '../../ui/FormScreen';
 import { ProgressBar } from '../../ui/ProgressBar';
+import { ImportErrorScreen } from '../import/ImportErrorScreen';
+import { ImportProgressScreen } from '../import/ImportProgressScreen';
 import { ImportResultScreen } from '../import/ImportResultScreen';
-import { PrivacyNote } from '../import/PrivacyNote';
 import { PHOTO_IMPORT_TITLE } from './photoImportText';
 import { PhotoSummaryCard } from './PhotoSummaryCard';
 import type { PhotoImporter } from './usePhotoImport';
@@ -74,31 +74,17 @@ export function PhotoImportRunScreen({
     return <ResultScreen plan={plan} result={state.result} onContinue={onContinue} />;
   }
   if (state.status === 'failed') {
-    return (
-      <FormScreen title={PHOTO_IMPORT_TITLE}>
-        <ErrorState
-          title="The import could not finish"
-          message="Check that this phone has free space, then try again. Nothing is added twice."
-          onRetry={onContinue}
-        />
-      </FormScreen>
-    );
+    return <ImportErrorScreen title={PHOTO_IMPORT_TITLE} onRetry={onContinue} />;
   }
 
   const totalCount = plan.photos.length;
   const currentNumber = Math.min(processedCount + 1, totalCount);
   return (
-    <FormScreen
+    <ImportProgressScreen
       title={PHOTO_IMPORT_TITLE}
-      description="Keep this screen open. If you leave, you can import the rest later."
-      footer={
-        <Button
-          label="Cancel import"
-          variant="secondary"
-          isBusy={isCancelling}
-          onPress={importer.cancel}
-        />
-      }
+      privacyNote="Your photos stay on this phone."
+      isCancelling={isCancelling}
+      onCancel={importer.cancel}
     >
       <PhotoSummaryCard plan={plan}>
         <ProgressBar
@@ -106,7 +92,6 @@ export function PhotoImportRunScreen({
           label={`Importing ${formatNumber(currentNumber)} of ${formatNumber(totalCount)}`}
         />
       </PhotoSummaryCard>
-      <PrivacyNote>Your photos stay on this phone.</PrivacyNote>
-    </FormScreen>
+    </ImportProgressScreen>
   );
 }

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { COORDINATE_B } from '../../../test/support/factories';
 import { createPhoto, listEntryRows } from '../../../test/support/photoImport';
+import { pressButton } from '../../../test/support/pressButton';
 import { createTestServices, renderApp } from '../../../test/support/renderApp';
 
 const PHOTOS = [
@@ -14,10 +15,6 @@ async function openScreen(photos = PHOTOS) {
   services.photoLibrary.setPhotos(photos);
   await renderApp(services, '/import/photos');
   return services;
-}
-
-async function pressButton(name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function startImport() {
@@ -39,14 +36,14 @@ test('changing the range discards the preview', async () => {
   await pressButton('Find photos');
   await screen.findByText('3 photos → 2 stops');
 
-  await fireEvent.press(screen.getByRole('checkbox', { name: 'Past month' }));
+  await fireEvent.press(screen.getByRole('radio', { name: 'Past month' }));
 
   expect(await screen.findByRole('button', { name: 'Find photos' })).toBeVisible();
 });
 
 test('buying Plus for a locked range scans it', async () => {
   await openScreen([createPhoto(0, { takenAtMs: Date.parse('2019-07-01T12:00:00Z') })]);
-  await fireEvent.press(await screen.findByRole('checkbox', { name: 'Everything, needs Plus' }));
+  await fireEvent.press(await screen.findByRole('radio', { name: 'Everything, needs Plus' }));
 
   await pressButton('Unlock with Plus');
   await pressButton(/^Buy Plus ·/);
@@ -126,7 +123,8 @@ test('the switch defers the lookups of the imported places', async () => {
   ]);
 });
 
-test('a cancelled import can be continued', async () => {
+/** Starts an import whose first photo is not copied until the returned function is called. */
+async function startPausedImport() {
   const { imageProcessor } = await openScreen();
   const { createJpeg } = imageProcessor;
   const copyStart = Promise.withResolvers<undefined>();
@@ -138,9 +136,32 @@ test('a cancelled import can be continued', async () => {
   await startImport();
   await waitFor(() => expect(createJpegSpy).toHaveBeenCalled());
 
+  return () => copyStart.resolve(undefined);
+}
+
+async function cancelAfterFirstPhoto() {
+  const resumeCopying = await startPausedImport();
   await pressButton('Cancel import');
-  copyStart.resolve(undefined);
+  resumeCopying();
+}
+
+test('going back during an import asks first', async () => {
+  await startPausedImport();
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Stop importing?')).toBeOnTheScreen();
+});
+
+test('a cancelled import reports what it added', async () => {
+  await cancelAfterFirstPhoto();
+
   expect(await screen.findByText(/^Added 1 photo and 1 stop so far/)).toBeVisible();
+});
+
+test('a cancelled import can be continued', async () => {
+  await cancelAfterFirstPhoto();
+
   await pressButton('Import the rest');
 
   expect(await screen.findByText('Added 3 photos and 2 stops to your journal.')).toBeVisible();

@@ -6,13 +6,14 @@ import { useServices } from '../../services/ServicesContext';
 import { Button } from '../../ui/Button';
 import { ErrorState } from '../../ui/ErrorState';
 import { FormScreen } from '../../ui/FormScreen';
+import { getPastMonth } from '../day-range/getPastMonth';
 import { LookupSwitch } from '../import/LookupSwitch';
 import { PrivacyNote } from '../import/PrivacyNote';
 import { StartImportButton } from '../import/StartImportButton';
 import { usePlusGate } from '../purchase/usePlusGate';
 import { LimitedAccessBanner } from './LimitedAccessBanner';
 import { PHOTO_IMPORT_TITLE } from './photoImportText';
-import { getPastMonth, PhotoRangePicker } from './PhotoRangePicker';
+import { PhotoRangePicker } from './PhotoRangePicker';
 import { PhotoSummaryCard } from './PhotoSummaryCard';
 import {
   AccessDeniedState,
@@ -48,9 +49,9 @@ export function PhotoSelectionScreen(props: PhotoSelectionScreenProps): ReactNod
 
   // iOS reports the photos that the user adds to a limited selection only as a library change.
   const [isSelectionObserved, setIsSelectionObserved] = useState(false);
-  const handleLibraryChange = useEffectEvent(startScan);
+  const onLibraryChange = useEffectEvent(startScan);
   useEffect(() => {
-    if (isSelectionObserved) return photoLibrary.subscribeToChanges(() => handleLibraryChange());
+    if (isSelectionObserved) return photoLibrary.subscribeToChanges(() => onLibraryChange());
   }, [isSelectionObserved, photoLibrary]);
 
   function changeRange(nextRange: PhotoRange | null): void {
@@ -58,7 +59,7 @@ export function PhotoSelectionScreen(props: PhotoSelectionScreenProps): ReactNod
     scanner.clear();
   }
 
-  function handleSelection(): void {
+  function rescanSelection(): void {
     setIsSelectionObserved(true);
     startScan();
   }
@@ -67,7 +68,7 @@ export function PhotoSelectionScreen(props: PhotoSelectionScreenProps): ReactNod
     return (
       <FormScreen title={PHOTO_IMPORT_TITLE} footer={footer}>
         <PhotoRangePicker range={range} onChange={changeRange} />
-        {isAccessLimited && <LimitedAccessBanner onSelected={handleSelection} />}
+        {isAccessLimited && <LimitedAccessBanner onSelected={rescanSelection} />}
         {content}
         <PrivacyNote>Your photos stay on this phone.</PrivacyNote>
       </FormScreen>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { PhotoPlan } from '../../core/import/photos/planPhotoImport';
 import { useFormatter } from '../../services/LocaleContext';
 import { ImportSummaryCard } from '../import/ImportSummaryCard';
-import { formatHeadline, listPlanDetails } from './photoImportText';
+import { formatPlanHeadline, listPlanDetails } from './photoImportText';
 import { PhotoMosaic } from './PhotoMosaic';
 
 interface PhotoSummaryCardProps {
@@ -16,7 +16,7 @@ export function PhotoSummaryCard({ plan, children }: PhotoSummaryCardProps): Rea
   return (
     <ImportSummaryCard
       artwork={<PhotoMosaic photos={plan.photos} />}
-      headline={formatHeadline(formatter, plan)}
+      headline={formatPlanHeadline(formatter, plan)}
       details={listPlanDetails(formatter, plan)}
     >
       {children}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
+import { Trail } from '../../ui/artworkShapes';
 import { useColors } from '../../ui/theme';
 
 interface PrintProps {
@@ -42,14 +43,7 @@ export function PhotoTrailArtwork(): ReactNode {
     <View aria-hidden style={[styles.frame, { backgroundColor: colors.surfaceMuted }]}>
       <Svg width="100%" height="100%" viewBox="0 0 350 210" preserveAspectRatio="xMidYMid slice">
         <Path d="M0 140c60-30 110-6 170-14s120-34 180-6v90H0z" fill={colors.routeContainer} />
-        <Path
-          d="M-4 184c30 6 50-8 76-18s60 18 103-16c30-20 66 34 103 20s50-22 76-18"
-          fill="none"
-          stroke={colors.route}
-          strokeWidth={3.5}
-          strokeLinecap="round"
-          strokeDasharray="0.5 9"
-        />
+        <Trail path="M-4 184c30 6 50-8 76-18s60 18 103-16c30-20 66 34 103 20s50-22 76-18" />
         <Print transform="translate(68 94) rotate(-8)">
           <Rect width={72} height={66} fill={colors.routeContainer} />
           <Circle cx={56} cy={15} r={7} fill={colors.accent} />

@@ -5,7 +5,7 @@ import { getPhotoDayRange } from '../../core/import/photos/scanPhotos';
 export const PHOTO_IMPORT_TITLE = 'Import photos';
 
 /** `142 photos → 37 stops` */
-export function formatHeadline({ formatCount }: Formatter, plan: PhotoPlan): string {
+export function formatPlanHeadline({ formatCount }: Formatter, plan: PhotoPlan): string {
   const photos = formatCount(plan.photos.length, 'photo');
   const stopCount = plan.newStopCount + plan.joinedStopCount;
   return stopCount === 0 ? photos : `${photos} → ${formatCount(stopCount, 'stop')}`;

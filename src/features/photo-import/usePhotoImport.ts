@@ -3,7 +3,7 @@ import { importPhotos, type PhotoImportResult } from '../../core/import/photos/i
 import { planPhotoImport, type PhotoPlan } from '../../core/import/photos/planPhotoImport';
 import type { JobOptions } from '../../core/storage/job';
 import { useDb, useServices } from '../../services/ServicesContext';
-import { useJob, type JobState } from '../data/useJob';
+import { useJob, type JobState } from '../jobs/useJob';
 
 interface ImportRequest {
   /** The plan that the user confirmed. */

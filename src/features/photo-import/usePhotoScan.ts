@@ -6,7 +6,7 @@ import {
 } from '../../core/import/photos/scanPhotos';
 import type { JobOptions } from '../../core/storage/job';
 import { useDb, useServices } from '../../services/ServicesContext';
-import { useJob, type JobState } from '../data/useJob';
+import { useJob, type JobState } from '../jobs/useJob';
 
 export type PhotoPreview =
   | Exclude<PhotoScanOutcome, { kind: 'scanned' }>

@@ -2,10 +2,10 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Info from 'lucide-react-native/icons/info';
-import { useEffect, type ComponentProps, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ComponentProps, ReactNode } from 'react';
 import type { PurchaseOutcome } from '../../core/purchase/purchaseGate';
 import { Banner } from '../../ui/Banner';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 
 /** Success shows in the screen itself, and the user needs no report of their own cancellation. */
 const BANNERS: Record<PurchaseOutcome, ComponentProps<typeof Banner> | null> = {
@@ -43,8 +43,7 @@ const BANNERS: Record<PurchaseOutcome, ComponentProps<typeof Banner> | null> = {
 
 export function PurchaseOutcomeBanner({ outcome }: { outcome: PurchaseOutcome }): ReactNode {
   const banner = BANNERS[outcome];
-  useEffect(() => {
-    if (banner !== null) AccessibilityInfo.announceForAccessibility(banner.title);
-  }, [banner]);
+  // A danger banner announces itself.
+  useAnnouncement(banner === null || banner.tone === 'danger' ? null : banner.title);
   return banner && <Banner {...banner} />;
 }

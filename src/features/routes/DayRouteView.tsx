@@ -15,10 +15,10 @@ import { useFormatter } from '../../services/LocaleContext';
 import { useServices } from '../../services/ServicesContext';
 import { Text } from '../../ui/Text';
 import { SCREEN_MARGIN } from '../../ui/theme';
+import { createCountTotal, Totals, type Total } from '../../ui/Totals';
 import { FitMapButton } from '../map/FitMapButton';
 import { MapPanel } from '../map/MapPanel';
 import { RowSeparator } from '../map/RowSeparator';
-import { Totals, type Total } from '../map/Totals';
 import { getListBottomPadding, usePanelLayout } from '../map/usePanelLayout';
 import { createRouteMarkers, getPinId } from './routeMarkers';
 import { RouteStopRow } from './RouteStopRow';
@@ -46,7 +46,7 @@ function listTotals(
   formatter: Formatter,
 ): Total[] {
   const totals = [
-    { value: formatter.formatNumber(stops.length), label: stops.length === 1 ? 'stop' : 'stops' },
+    createCountTotal(formatter, stops.length, 'stop'),
     { value: formatter.formatDistance(distanceMeters), label: 'travelled' },
   ];
   // Between stops that have no points, the time on the move is unknown rather than zero.
@@ -93,7 +93,7 @@ export function DayRouteView({ route, entrySummaries }: DayRouteViewProps): Reac
 
   function openStop(stop: Stop): void {
     setSelectedStopId(stop.id);
-    router.push(`/stop/${stop.id}`);
+    router.navigate(`/stop/${stop.id}`);
   }
 
   function selectRow(stop: Stop): void {
@@ -113,7 +113,8 @@ export function DayRouteView({ route, entrySummaries }: DayRouteViewProps): Reac
   }
 
   const isRouteCropped =
-    visibleRegion !== null && coordinates.some((each) => !isInRegion(each, visibleRegion));
+    visibleRegion !== null &&
+    coordinates.some((coordinate) => !isInRegion(coordinate, visibleRegion));
   return (
     <View onLayout={layout.onLayout} style={styles.container}>
       <MapView

@@ -210,7 +210,7 @@ test('without a map the stops are still listed', async () => {
 test('a day that failed to load can be retried', async () => {
   await sql`alter table points rename to hidden_points`.execute(services.db);
   await renderApp(services, '/routes');
-  await screen.findByText('This day could not be opened.');
+  await screen.findByText('This day could not be opened');
   await sql`alter table hidden_points rename to points`.execute(services.db);
 
   await press('Try again');

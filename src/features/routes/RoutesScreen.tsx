@@ -38,7 +38,7 @@ function DayContent({ day, onOpenCalendar }: DayContentProps): ReactNode {
 
   if (routeQuery.isPending) return <LoadingState />;
   if (routeQuery.isError) {
-    return <ErrorState title="This day could not be opened." onRetry={routeQuery.refetch} />;
+    return <ErrorState title="This day could not be opened" onRetry={routeQuery.refetch} />;
   }
   const { route, entrySummaries } = routeQuery.data;
   if (route.stops.length === 0 && route.endCoordinate === null) {

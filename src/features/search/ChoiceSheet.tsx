@@ -62,9 +62,15 @@ function ChoiceList({
         />
       )}
       <View style={styles.choices}>
-        <Chip label={anyLabel} isSelected={selectedValue === null} onPress={() => onSelect(null)} />
+        <Chip
+          role="radio"
+          label={anyLabel}
+          isSelected={selectedValue === null}
+          onPress={() => onSelect(null)}
+        />
         {matchingChoices.slice(0, MAX_VISIBLE_CHOICE_COUNT).map(({ value, label }) => (
           <Chip
+            role="radio"
             key={value}
             label={label}
             isSelected={value === selectedValue}

@@ -5,11 +5,12 @@ import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import type { Formatter } from '../../core/format/formatter';
 import { getCountryName } from '../../core/geo/countryNames';
 import type { SearchFilters } from '../../core/search/searchQuery';
-import { addDays, type DayRange } from '../../core/time/days';
+import type { DayRange } from '../../core/time/days';
 import { useFormatter, useToday } from '../../services/LocaleContext';
 import { Chip } from '../../ui/Chip';
 import { SCREEN_MARGIN } from '../../ui/theme';
 import { DayRangeSheet } from '../calendar/DayRangeSheet';
+import { getPastMonth } from '../day-range/getPastMonth';
 import { ChoiceSheet } from './ChoiceSheet';
 
 interface SearchFilterBarProps {
@@ -19,9 +20,8 @@ interface SearchFilterBarProps {
   onChange: (changes: Partial<SearchFilters>) => void;
 }
 
-const DEFAULT_RANGE_DAY_COUNT = 30;
-
-function formatDayRange({ fromDay, toDay }: DayRange, { formatDay }: Formatter): string {
+/** Shorter than `formatDayRange`, so that the three chips fit on a line. */
+function formatRangeLabel({ fromDay, toDay }: DayRange, { formatDay }: Formatter): string {
   if (fromDay === toDay) return formatDay(fromDay, 'date');
   const [fromYear, toYear] = [fromDay.slice(0, 4), toDay.slice(0, 4)];
   if (fromYear !== toYear) return `${fromYear} – ${toYear}`;
@@ -67,13 +67,13 @@ export function SearchFilterBar({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.chips}
       >
-        {renderChip('dayRange', 'Dates', dayRange && formatDayRange(dayRange, formatter))}
+        {renderChip('dayRange', 'Dates', dayRange && formatRangeLabel(dayRange, formatter))}
         {renderChip('tag', 'Tag', tag && `#${tag}`)}
         {renderChip('countryCode', 'Country', countryCode && getCountryName(countryCode))}
       </ScrollView>
       <DayRangeSheet
         isVisible={openFilter === 'dayRange'}
-        range={dayRange ?? { fromDay: addDays(today, -DEFAULT_RANGE_DAY_COUNT), toDay: today }}
+        range={dayRange ?? getPastMonth(today)}
         onConfirm={(range) => onChange({ dayRange: range })}
         onClear={() => onChange({ dayRange: null })}
         onClose={closeSheet}

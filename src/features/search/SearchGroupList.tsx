@@ -1,8 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
-import { useFocusEffect } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { EntryResult, PhotoResult } from '../../core/search/searchEntries';
 import type { SearchGroup } from '../../core/search/searchJournal';
 import type { PlaceResult } from '../../core/search/searchPlaces';
@@ -14,6 +13,7 @@ import { IconButton } from '../../ui/IconButton';
 import { LoadingState } from '../../ui/LoadingState';
 import { Text } from '../../ui/Text';
 import { SCREEN_MARGIN } from '../../ui/theme';
+import { useAndroidBack } from '../../ui/useAndroidBack';
 import { EntryResultRow } from './EntryResultRow';
 import { GROUP_TITLES } from './groupTitles';
 import { PhotoResultTile } from './PhotoResultTile';
@@ -30,19 +30,6 @@ interface SearchGroupListProps {
   onBack: () => void;
 }
 
-function useAndroidBack(onBack: () => void): void {
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android') return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onBack();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [onBack]),
-  );
-}
-
 /** Every result of one group, loaded a page at a time. */
 export function SearchGroupList({ query, group, onBack }: SearchGroupListProps): ReactNode {
   const groupQuery = useSearchGroupQuery(query, group);
@@ -52,7 +39,7 @@ export function SearchGroupList({ query, group, onBack }: SearchGroupListProps):
     () => pages?.flatMap((page): SearchResult[] => page[group].results),
     [pages, group],
   );
-  useAndroidBack(onBack);
+  useAndroidBack(true, onBack);
 
   function renderResult({ item }: { item: SearchResult }): ReactElement {
     if ('placeId' in item)

@@ -33,18 +33,23 @@ test('an empty journal says that there is nothing to search', async () => {
   expect(await screen.findByText('Nothing to search yet')).toBeOnTheScreen();
 });
 
-test('results appear in three groups with the matches highlighted', async () => {
+test('results appear in three groups', async () => {
   await renderApp((await createFoodJournal()).services, '/search');
 
   await typeQuery('food');
 
   for (const name of ['Entries', 'Places', 'Photos'])
     expect(await screen.findByRole('heading', { name })).toBeOnTheScreen();
-  expect(screen.getAllByTestId('search-match').map((match) => match.props.children)).toEqual([
-    'food',
-    'food',
-    'Food',
-  ]);
+});
+
+test('each match is highlighted', async () => {
+  await renderApp((await createFoodJournal()).services, '/search');
+
+  await typeQuery('food');
+
+  expect(
+    (await screen.findAllByTestId('search-match')).map((match) => match.props.children),
+  ).toEqual(['food', 'food', 'Food']);
 });
 
 test('a query without results shows "No matches"', async () => {

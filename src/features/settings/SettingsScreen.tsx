@@ -28,7 +28,7 @@ export function SettingsScreen(): ReactNode {
           title="About"
           footnote="Place names © OpenStreetMap contributors. City names from GeoNames."
         >
-          <ListRow icon={Scale} title="Licences" onPress={() => router.push('/licences')} />
+          <ListRow icon={Scale} title="Licences" onPress={() => router.navigate('/licences')} />
         </Section>
         <DeleteAllSettingsSection />
       </ScrollView>

@@ -25,6 +25,7 @@ export function CountryFilter({
       contentContainerStyle={styles.chips}
     >
       <Chip
+        role="radio"
         label="All"
         accessibilityLabel="All countries"
         variant="floating"
@@ -33,6 +34,7 @@ export function CountryFilter({
       />
       {countryCodes.map((code) => (
         <Chip
+          role="radio"
           key={code}
           label={getCountryName(code)}
           variant="floating"

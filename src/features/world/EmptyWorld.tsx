@@ -35,7 +35,7 @@ export function EmptyWorld({ olderPlaceCount }: { olderPlaceCount: number }): Re
                 label="Import your past"
                 icon={Images}
                 variant="secondary"
-                onPress={() => router.push('/import')}
+                onPress={() => router.navigate('/import')}
               />
             </EmptyState>
           ) : (

@@ -13,10 +13,10 @@ import { Card } from '../../ui/Card';
 import { Divider } from '../../ui/Divider';
 import { Text } from '../../ui/Text';
 import { createThemedStyles, RADII, SCREEN_MARGIN } from '../../ui/theme';
+import { createCountTotal, Totals } from '../../ui/Totals';
 import { Touchable } from '../../ui/Touchable';
 import { Thumbnail } from '../entries/Thumbnail';
 import { StopMap } from '../map/StopMap';
-import { Totals } from '../map/Totals';
 import { formatLocality } from './formatLocality';
 
 function PhotoStrip({ photos }: { photos: PlacePhoto[] }): ReactNode {
@@ -32,7 +32,7 @@ function PhotoStrip({ photos }: { photos: PlacePhoto[] }): ReactNode {
       renderItem={({ item: { entryId, stopId, day, thumbnailPath } }) => (
         <Touchable
           aria-label={`Photo from ${formatDay(day, 'date')}`}
-          onPress={() => router.push({ pathname: `/stop/${stopId}`, params: { entryId } })}
+          onPress={() => router.navigate({ pathname: `/stop/${stopId}`, params: { entryId } })}
         >
           <Thumbnail path={thumbnailPath} style={styles.photo} />
         </Touchable>
@@ -59,7 +59,7 @@ export const PLACE_MAP_HEIGHT = 180;
 export function PlaceHeader({ place }: { place: PlaceVisits }): ReactNode {
   const { visits, photos } = place;
   const styles = useStyles();
-  const { formatNumber, formatDuration } = useFormatter();
+  const formatter = useFormatter();
   const nowMs = useNowMs();
   const insets = useSafeAreaInsets();
   const totalMs = useMemo(
@@ -88,11 +88,8 @@ export function PlaceHeader({ place }: { place: PlaceVisits }): ReactNode {
         <Card style={styles.card}>
           <Totals
             totals={[
-              {
-                value: formatNumber(visits.length),
-                label: visits.length === 1 ? 'visit' : 'visits',
-              },
-              { value: formatDuration(totalMs), label: 'in total' },
+              createCountTotal(formatter, visits.length, 'visit'),
+              { value: formatter.formatDuration(totalMs), label: 'in total' },
             ]}
           />
           <Divider />

@@ -46,7 +46,7 @@ function PlaceRow({ place }: { place: WorldPlace }): ReactNode {
           <Thumbnail path={place.thumbnailPath} style={styles.thumbnail} />
         )
       }
-      onPress={() => router.push(`/place/${place.id}`)}
+      onPress={() => router.navigate(`/place/${place.id}`)}
       style={styles.row}
     />
   );

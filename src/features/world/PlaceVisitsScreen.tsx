@@ -28,13 +28,13 @@ export function PlaceVisitsScreen(): ReactNode {
   function renderContent(): ReactNode {
     if (placeQuery.isPending) return <LoadingState />;
     if (placeQuery.isError) {
-      return <ErrorState title="This place could not be opened." onRetry={placeQuery.refetch} />;
+      return <ErrorState title="This place could not be opened" onRetry={placeQuery.refetch} />;
     }
     if (placeQuery.data === null) {
       return (
         <EmptyState
           icon={MapPinOff}
-          title="This place is no longer in your journal."
+          title="This place is no longer in your journal"
           message="Its visits were deleted, or moved to another place."
         >
           <Button label="Go back" variant="secondary" onPress={navigateBack} />

@@ -12,7 +12,7 @@ export function UpsellBar({ olderPlaceCount }: { olderPlaceCount: number }): Rea
       icon={Lock}
       title={`Last ${FREE_HISTORY_DAY_COUNT} days`}
       message={olderPlaceCount > 0 ? `Plus adds your ${olderPlaces}.` : 'Plus shows every year.'}
-      action={{ label: 'Get Plus', onPress: () => router.push('/purchase') }}
+      action={{ label: 'Get Plus', onPress: () => router.navigate('/purchase') }}
     />
   );
 }

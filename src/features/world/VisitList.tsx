@@ -41,7 +41,7 @@ function VisitRow({ visit }: { visit: PlaceVisit }): ReactNode {
           entryCount > 0 ? formatCount(entryCount, 'entry', 'entries') : null,
         ]}
         thumbnailPath={visit.thumbnailPath}
-        onPress={() => router.push(`/stop/${visit.stopId}`)}
+        onPress={() => router.navigate(`/stop/${visit.stopId}`)}
         style={styles.row}
       />
       <RowSeparator />

@@ -1,10 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import {
-  COORDINATE_A,
-  COORDINATE_B,
-  insertEntryRow,
-  insertStopRow,
-} from '../../../test/support/factories';
+import { COORDINATE_A, COORDINATE_B, insertStopRow } from '../../../test/support/factories';
 import { createTestServices, renderApp } from '../../../test/support/renderApp';
 import { TEST_NOW_MS } from '../../../test/support/testJournal';
 import { updateSettings } from '../../core/settings/settings';
@@ -32,139 +27,99 @@ async function findMap() {
   return within(await screen.findByLabelText('Map of your places'));
 }
 
-describe('World', () => {
-  test('an empty journal has no places', async () => {
-    await renderApp(services, '/world');
+test('an empty journal has no places', async () => {
+  await renderApp(services, '/world');
 
-    expect(await screen.findByText('No places yet')).toBeOnTheScreen();
-  });
+  expect(await screen.findByText('No places yet')).toBeOnTheScreen();
+});
 
-  test('a free user sees only the last 30 days', async () => {
+test('a free user sees only the last 30 days', async () => {
+  await insertVisit(BAKERY, 1);
+  await insertVisit(LOUVRE, 40);
+
+  await renderApp(services, '/world');
+
+  expect(await screen.findByText('Bakery')).toBeOnTheScreen();
+  expect(screen.queryByText('Louvre')).toBeNull();
+});
+
+test('a free user with only older places is told about them', async () => {
+  await insertVisit(LOUVRE, 40);
+
+  await renderApp(services, '/world');
+
+  expect(await screen.findByText('Plus adds your 1 older place.')).toBeOnTheScreen();
+});
+
+test('the upsell bar opens the Purchase sheet', async () => {
+  await insertVisit(BAKERY, 1);
+  await renderApp(services, '/world');
+
+  await press('Get Plus');
+
+  expect(await screen.findByRole('button', { name: /^Buy/ })).toBeOnTheScreen();
+});
+
+test('buying Plus replaces the upsell bar with the older places', async () => {
+  await insertVisit(BAKERY, 1);
+  await insertVisit(LOUVRE, 40);
+  await renderApp(services, '/world');
+  await screen.findByText('Bakery');
+
+  await act(() => updateSettings(services.db, { plus_owned: 1 }));
+
+  expect(await screen.findByText('Louvre')).toBeOnTheScreen();
+  expect(screen.queryByText('Get Plus')).toBeNull();
+});
+
+describe('with two places in Porto and one in Paris', () => {
+  beforeEach(async () => {
+    await insertVisit(LOUVRE, 3);
+    await insertVisit(MARKET, 2);
     await insertVisit(BAKERY, 1);
-    await insertVisit(LOUVRE, 40);
-
     await renderApp(services, '/world');
-
-    expect(await screen.findByText('Bakery')).toBeOnTheScreen();
-    expect(screen.queryByText('Louvre')).toBeNull();
   });
 
-  test('a free user with only older places is told about them', async () => {
-    await insertVisit(LOUVRE, 40);
-
-    await renderApp(services, '/world');
-
-    expect(await screen.findByText('Plus adds your 1 older place.')).toBeOnTheScreen();
+  test.each(['3 places', '2 cities', '2 countries'])('the totals include %s', async (total) => {
+    expect(await screen.findByLabelText(total)).toBeOnTheScreen();
   });
 
-  test('the upsell bar opens the Purchase sheet', async () => {
-    await insertVisit(BAKERY, 1);
-    await renderApp(services, '/world');
-
-    await press('Get Plus');
-
-    expect(await screen.findByRole('button', { name: /^Buy/ })).toBeOnTheScreen();
-  });
-
-  test('buying Plus replaces the upsell bar with the older places', async () => {
-    await insertVisit(BAKERY, 1);
-    await insertVisit(LOUVRE, 40);
-    await renderApp(services, '/world');
-    await screen.findByText('Bakery');
-
-    await act(() => updateSettings(services.db, { plus_owned: 1 }));
-
-    expect(await screen.findByText('Louvre')).toBeOnTheScreen();
-    expect(screen.queryByText('Get Plus')).toBeNull();
-  });
-
-  describe('with two places in Porto and one in Paris', () => {
-    beforeEach(async () => {
-      await insertVisit(LOUVRE, 3);
-      await insertVisit(MARKET, 2);
-      await insertVisit(BAKERY, 1);
-      await renderApp(services, '/world');
-    });
-
-    test.each(['3 places', '2 cities', '2 countries'])('the totals include %s', async (total) => {
-      expect(await screen.findByLabelText(total)).toBeOnTheScreen();
-    });
-
-    test('pressing a cluster zooms in to its places', async () => {
-      await press('Group of 2 places');
-
-      const map = await findMap();
-      expect(map.getByLabelText('Bakery')).toBeOnTheScreen();
-      expect(map.getByLabelText('Market')).toBeOnTheScreen();
-    });
-
-    test('places outside the view stay in the list', async () => {
-      await press('Group of 2 places');
-
-      expect(screen.getByText('Elsewhere')).toBeOnTheScreen();
-      expect(screen.getByText('Louvre')).toBeOnTheScreen();
-    });
-
-    test('the country filter keeps only the places of that country', async () => {
-      await press('France', 'checkbox');
-
-      expect(screen.getByText('Louvre')).toBeOnTheScreen();
-      expect(screen.queryByText('Bakery')).toBeNull();
-    });
-
-    test('pressing a place on the map opens its visits', async () => {
-      await fireEvent.press((await findMap()).getByLabelText('Louvre'));
-
-      expect(await screen.findByText('First visit')).toBeOnTheScreen();
-    });
-  });
-
-  test('pressing places at one coordinate opens the list', async () => {
-    await insertVisit(BAKERY, 2);
-    await insertVisit({ ...BAKERY, name: 'Flat above' }, 1);
-    await renderApp(services, '/world');
-
-    await press('Group of 2 places');
+  test('pressing a cluster zooms in to its places', async () => {
     await press('Group of 2 places');
 
-    expect(screen.getByRole('button', { name: 'Collapse the list' })).toBeExpanded();
+    const map = await findMap();
+    expect(map.getByLabelText('Bakery')).toBeOnTheScreen();
+    expect(map.getByLabelText('Market')).toBeOnTheScreen();
+  });
+
+  test('places outside the view stay in the list', async () => {
+    await press('Group of 2 places');
+
+    expect(screen.getByText('Elsewhere')).toBeOnTheScreen();
+    expect(screen.getByText('Louvre')).toBeOnTheScreen();
+  });
+
+  test('the country filter keeps only the places of that country', async () => {
+    await press('France', 'radio');
+
+    expect(screen.getByText('Louvre')).toBeOnTheScreen();
+    expect(screen.queryByText('Bakery')).toBeNull();
+  });
+
+  test('pressing a place on the map opens its visits', async () => {
+    await fireEvent.press((await findMap()).getByLabelText('Louvre'));
+
+    expect(await screen.findByText('First visit')).toBeOnTheScreen();
   });
 });
 
-describe('the visits of a place', () => {
-  test('the total time adds up every visit', async () => {
-    const { place_id } = await insertVisit(BAKERY, 400);
-    await insertStopRow(services.db, { place_id });
+test('pressing places at one coordinate opens the list', async () => {
+  await insertVisit(BAKERY, 2);
+  await insertVisit({ ...BAKERY, name: 'Flat above' }, 1);
+  await renderApp(services, '/world');
 
-    await renderApp(services, `/place/${place_id}`);
+  await press('Group of 2 places');
+  await press('Group of 2 places');
 
-    expect(await screen.findByLabelText('2 h in total')).toBeOnTheScreen();
-  });
-
-  test('the first visit shows its date', async () => {
-    const { place_id } = await insertVisit(BAKERY, 365);
-    await insertStopRow(services.db, { place_id });
-
-    await renderApp(services, `/place/${place_id}`);
-
-    expect((await screen.findByText('First visit')).parent).toHaveTextContent(
-      'First visit4 May 2025',
-    );
-  });
-
-  test('a visit opens Stop detail', async () => {
-    const stop = await insertStopRow(services.db);
-    await insertEntryRow(services.db, { stop_id: stop.id, text: 'Still warm.' });
-    await renderApp(services, `/place/${stop.place_id}`);
-
-    await press('Today, 11:00, 1 h, 1 entry');
-
-    expect(await screen.findByText('Still warm.')).toBeOnTheScreen();
-  });
-
-  test('a link to a deleted place says so', async () => {
-    await renderApp(services, '/place/unknown');
-
-    expect(await screen.findByText('This place is no longer in your journal.')).toBeOnTheScreen();
-  });
+  expect(screen.getByRole('button', { name: 'Collapse the list' })).toBeExpanded();
 });

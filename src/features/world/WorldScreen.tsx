@@ -22,7 +22,7 @@ function WorldContent(): ReactNode {
 
   if (worldQuery.isPending) return <LoadingState />;
   if (worldQuery.isError) {
-    return <ErrorState title="Your places could not be opened." onRetry={worldQuery.refetch} />;
+    return <ErrorState title="Your places could not be opened" onRetry={worldQuery.refetch} />;
   }
   const world = worldQuery.data;
   if (world.places.length === 0) return <EmptyWorld olderPlaceCount={world.olderPlaceCount} />;

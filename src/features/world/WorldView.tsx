@@ -14,9 +14,9 @@ import { getCountryRegion, getPlacesRegion } from '../../core/world/worldRegion'
 import { useFormatter } from '../../services/LocaleContext';
 import type { MapMarker } from '../../services/mapViewProps';
 import { useServices } from '../../services/ServicesContext';
+import { createCountTotal, Totals, type Total } from '../../ui/Totals';
 import { FitMapButton } from '../map/FitMapButton';
 import { MapPanel } from '../map/MapPanel';
-import { Totals, type Total } from '../map/Totals';
 import { getListBottomPadding, usePanelLayout } from '../map/usePanelLayout';
 import { CountryFilter } from './CountryFilter';
 import { PlaceList } from './PlaceList';
@@ -59,14 +59,10 @@ function toMarker(cluster: PlaceCluster, fileStore: FileStore): MapMarker {
 }
 
 function listTotals(summary: PlacesSummary, isAllTime: boolean, formatter: Formatter): Total[] {
-  const toTotal = (count: number, singular: string, plural: string): Total => ({
-    value: formatter.formatNumber(count),
-    label: count === 1 ? singular : plural,
-  });
   const totals = [
-    toTotal(summary.placeCount, 'place', 'places'),
-    toTotal(summary.cityCount, 'city', 'cities'),
-    toTotal(summary.countryCodes.length, 'country', 'countries'),
+    createCountTotal(formatter, summary.placeCount, 'place'),
+    createCountTotal(formatter, summary.cityCount, 'city', 'cities'),
+    createCountTotal(formatter, summary.countryCodes.length, 'country', 'countries'),
   ];
   if (!isAllTime || summary.firstDay === null) return totals;
   return [...totals, { value: summary.firstDay.slice(0, 4), label: 'first stop' }];
@@ -120,7 +116,7 @@ export function WorldView({ world, isPlusOwned }: WorldViewProps): ReactNode {
   function openCluster(clusterId: string): void {
     const cluster = clusters.find(({ id }) => id === clusterId);
     if (cluster === undefined) return;
-    if (cluster.kind === 'place') return router.push(`/place/${cluster.id}`);
+    if (cluster.kind === 'place') return router.navigate(`/place/${cluster.id}`);
     haptics.playSelection();
     const coordinates = cluster.listPlaces().map(({ coordinate }) => coordinate);
     showRegion(getEnclosingRegion(coordinates, MIN_CLUSTER_SPAN_METERS));

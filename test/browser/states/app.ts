@@ -5,7 +5,7 @@ export const states: ScreenState[] = [
     name: 'app-unknown-link',
     async setUp(app) {
       await app.open({ journal: 'empty', path: '/no-such-page' });
-      await app.waitForText('This link leads nowhere.');
+      await app.waitForText('This link leads nowhere');
     },
   },
   {
@@ -23,7 +23,7 @@ export const states: ScreenState[] = [
         });
       });
       await app.page.reload();
-      await app.waitForText('Your journal could not be opened.');
+      await app.waitForText('Your journal could not be opened');
     },
   },
   {
@@ -36,7 +36,7 @@ export const states: ScreenState[] = [
         locale.getSettings = () => settings;
         window.preview.reopenApp();
       });
-      await app.waitForText('Something went wrong.');
+      await app.waitForText('Something went wrong');
     },
   },
 ];

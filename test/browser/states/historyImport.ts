@@ -1,4 +1,5 @@
 import { createTimelineFile } from '../../support/historyFiles';
+import { hideTable } from '../../support/previewJournal';
 import type { PreviewPage } from '../PreviewPage';
 import type { ScreenState } from '../screenState';
 
@@ -167,4 +168,21 @@ export const states: ScreenState[] = [
   },
   { name: 'history-import-failed', setUp: (app) => startInterruptedImport(app, 'fail') },
   { name: 'history-import-done', setUp: completeImport },
+  {
+    name: 'import-error',
+    async setUp(app) {
+      await app.open({ journal: 'empty' });
+      await hideTable(app, 'import_jobs');
+      await app.navigate('/import');
+      await app.waitForText('Past imports could not be opened');
+    },
+  },
+  {
+    name: 'history-import-leave-question',
+    async setUp(app) {
+      await startInterruptedImport(app, 'wait');
+      await app.tap('Back');
+      await app.waitForText('Stop importing?');
+    },
+  },
 ];

@@ -81,6 +81,14 @@ export const states: ScreenState[] = [
     'No photo locations',
   ),
   createState('scanning', (app) => scanPhotos(app, pauseSecondPage), /^4\d%$/),
+  createState(
+    'scan-error',
+    (app) =>
+      scanPhotos(app, () => {
+        window.preview.services.photoLibrary.listPhotos = () => Promise.reject(new Error('EIO'));
+      }),
+    'Your photos could not be read',
+  ),
   createState('preview', scanPhotos, IMPORT_BUTTON),
   createState(
     'nothing-found',

@@ -1,3 +1,4 @@
+import { hideTable, lengthenJournalText } from '../../support/previewJournal';
 import type { PreviewPage } from '../PreviewPage';
 import type { ScreenState } from '../screenState';
 
@@ -63,6 +64,23 @@ export const states: ScreenState[] = [
       await openRoutes(app);
       await app.page.evaluate(() => window.preview.fakeMap.setAvailable(false));
       await app.waitForText('Map unavailable');
+    },
+  },
+  {
+    name: 'routes-long-names',
+    async setUp(app) {
+      await openRoutes(app);
+      await lengthenJournalText(app);
+      await app.waitForText(/^Confeitaria/);
+    },
+  },
+  {
+    name: 'routes-error',
+    async setUp(app) {
+      await app.open({ journal: 'empty' });
+      await hideTable(app, 'points');
+      await app.navigate('/routes');
+      await app.waitForText('This day could not be opened');
     },
   },
 ];

@@ -1,3 +1,4 @@
+import { hideTable, lengthenJournalText } from '../../support/previewJournal';
 import type { PreviewPage } from '../PreviewPage';
 import type { ScreenState } from '../screenState';
 
@@ -78,6 +79,31 @@ export const states: ScreenState[] = [
     async setUp(app) {
       await searchFor(app, 'zeppelin');
       await app.waitForText('No matches');
+    },
+  },
+  {
+    name: 'search-long-entries',
+    async setUp(app) {
+      await searchFor(app, 'tide');
+      await lengthenJournalText(app);
+      await app.waitForText(/^Confeitaria/);
+    },
+  },
+  {
+    name: 'search-long-place-names',
+    async setUp(app) {
+      await searchFor(app, 'confeitaria');
+      await lengthenJournalText(app);
+      await app.waitForText('Places');
+    },
+  },
+  {
+    name: 'search-error',
+    async setUp(app) {
+      await app.open({ journal: 'empty' });
+      await hideTable(app, 'tags');
+      await app.navigate('/search');
+      await app.waitForText('Search could not be opened');
     },
   },
 ];

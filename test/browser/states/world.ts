@@ -1,9 +1,16 @@
+import { hideTable, lengthenJournalText } from '../../support/previewJournal';
 import type { PreviewPage } from '../PreviewPage';
 import type { ScreenState } from '../screenState';
 
 async function openWorldWithPlus(app: PreviewPage) {
   await app.open({ path: '/world', isPlusOwned: true });
   await app.waitForText('first stop');
+}
+
+async function openPlaceVisits(app: PreviewPage) {
+  await openWorldWithPlus(app);
+  await app.tap(/^Harbour Café, .* visits/);
+  await app.waitForText('First visit');
 }
 
 export const states: ScreenState[] = [
@@ -51,12 +58,55 @@ export const states: ScreenState[] = [
       await app.tap('Expand the list');
     },
   },
+  { name: 'world-place-visits', setUp: openPlaceVisits },
   {
-    name: 'world-place-visits',
+    name: 'world-long-names',
     async setUp(app) {
       await openWorldWithPlus(app);
-      await app.tap(/^Harbour Café, .* visits/);
-      await app.waitForText('First visit');
+      await lengthenJournalText(app);
+      await app.tap('Expand the list');
+      await app.waitForText(/^Confeitaria/);
+    },
+  },
+  {
+    name: 'world-place-long-name',
+    async setUp(app) {
+      await openPlaceVisits(app);
+      await lengthenJournalText(app);
+      await app.waitForText(/^Confeitaria/);
+    },
+  },
+  {
+    name: 'world-place-deleted',
+    async setUp(app) {
+      await app.open({ journal: 'empty', path: '/place/unknown' });
+      await app.waitForText('This place is no longer in your journal');
+    },
+  },
+  {
+    name: 'world-place-error',
+    async setUp(app) {
+      await app.open({ journal: 'empty' });
+      await hideTable(app, 'places');
+      await app.navigate('/place/unknown');
+      await app.waitForText('This place could not be opened');
+    },
+  },
+  {
+    name: 'world-map-unavailable',
+    async setUp(app) {
+      await openWorldWithPlus(app);
+      await app.page.evaluate(() => window.preview.fakeMap.setAvailable(false));
+      await app.waitForText('Map unavailable');
+    },
+  },
+  {
+    name: 'world-error',
+    async setUp(app) {
+      await app.open({ journal: 'empty' });
+      await hideTable(app, 'places');
+      await app.navigate('/world');
+      await app.waitForText('Your places could not be opened');
     },
   },
 ];

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
+import { PaddedCard } from '../../../ui/PaddedCard';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { Text } from '../../../ui/Text';
 import { createThemedStyles, RADII } from '../../../ui/theme';
-import { PaddedCard } from '../../data/PaddedCard';
 
 type Source = 'ios' | 'android' | 'other';
 

@@ -13,8 +13,8 @@ import { formatImportCounts } from '../importText';
 import { LookupSwitch } from '../LookupSwitch';
 import { StartImportButton } from '../StartImportButton';
 import { FileList } from './FileList';
+import { HISTORY_IMPORT_TITLE } from './historyImportTitle';
 import { HistorySummaryCard } from './HistorySummaryCard';
-import { HISTORY_IMPORT_TITLE } from './title';
 
 interface HistoryPreviewScreenProps {
   scan: HistoryScan;
@@ -58,7 +58,7 @@ export function HistoryPreviewScreen(props: HistoryPreviewScreenProps): ReactNod
     <>
       {/* A purchase leads to this preview for the whole range, with its own lookup count. */}
       {plan.isLimited && (
-        <Button label="Unlock everything with Plus" onPress={() => requirePlus(() => undefined)} />
+        <Button label="Unlock with Plus" onPress={() => requirePlus(() => undefined)} />
       )}
       {canImport && (
         <StartImportButton

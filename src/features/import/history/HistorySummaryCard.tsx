@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { HistoryPlan } from '../../../core/import/history/planHistoryImport';
 import type { HistoryScan } from '../../../core/import/history/scanHistoryFiles';
 import { useFormatter } from '../../../services/LocaleContext';
-import { formatDayRange } from '../../data/formatDayRange';
+import { formatDayRange } from '../../day-range/formatDayRange';
 import { ImportSummaryCard } from '../ImportSummaryCard';
 import { formatImportCounts } from '../importText';
 import { StopHistogram } from './StopHistogram';

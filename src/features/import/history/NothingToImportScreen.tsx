@@ -7,7 +7,7 @@ import { Button } from '../../../ui/Button';
 import { FormScreen } from '../../../ui/FormScreen';
 import { ExportInstructions } from './ExportInstructions';
 import { FileList } from './FileList';
-import { HISTORY_IMPORT_TITLE } from './title';
+import { HISTORY_IMPORT_TITLE } from './historyImportTitle';
 
 interface NothingToImportScreenProps {
   files: readonly FileReport[];
@@ -29,7 +29,7 @@ export function NothingToImportScreen({
         icon={isUnsupported ? CircleAlert : SearchX}
         tone={isUnsupported ? 'danger' : 'accent'}
         title={isUnsupported ? unsupportedTitle : 'Nothing to import'}
-        message="Your journal has not changed."
+        message="Nothing in your journal has changed."
       />
       <FileList files={files} />
       <ExportInstructions />

@@ -9,18 +9,17 @@ import type { HistoryScan } from '../../../core/import/history/scanHistoryFiles'
 import type { JobOptions } from '../../../core/storage/job';
 import { useDb, useServices } from '../../../services/ServicesContext';
 import { useSettings } from '../../../services/SettingsContext';
-import { Button } from '../../../ui/Button';
 import { ErrorState } from '../../../ui/ErrorState';
 import { FormScreen } from '../../../ui/FormScreen';
 import { LoadingState } from '../../../ui/LoadingState';
 import { ProgressBar } from '../../../ui/ProgressBar';
-import { useJob } from '../../data/useJob';
+import { useJob } from '../../jobs/useJob';
+import { ImportErrorScreen } from '../ImportErrorScreen';
+import { ImportProgressScreen } from '../ImportProgressScreen';
 import { ImportResultScreen } from '../ImportResultScreen';
-import { LeaveImportGuard } from '../LeaveImportGuard';
-import { PrivacyNote } from '../PrivacyNote';
+import { HISTORY_IMPORT_TITLE } from './historyImportTitle';
 import { HistoryPreviewScreen } from './HistoryPreviewScreen';
 import { HistorySummaryCard } from './HistorySummaryCard';
-import { HISTORY_IMPORT_TITLE } from './title';
 
 interface ScannedHistoryScreenProps {
   /** Has at least one point or stop. */
@@ -81,31 +80,19 @@ export function ScannedHistoryScreen({
   const startImport = (): void => importJob.start({ plan });
   if (state.status === 'running') {
     return (
-      <FormScreen
+      <ImportProgressScreen
         title={HISTORY_IMPORT_TITLE}
-        footer={<Button label="Cancel import" variant="secondary" onPress={importJob.cancel} />}
+        privacyNote="Your files stay on this phone."
+        onCancel={importJob.cancel}
       >
         <HistorySummaryCard scan={scan} plan={plan} scope="allowed">
-          <ProgressBar
-            fraction={state.progress?.fraction ?? 0}
-            label="Importing. Keep the app open."
-          />
+          <ProgressBar fraction={state.progress?.fraction ?? 0} label="Importing" />
         </HistorySummaryCard>
-        <PrivacyNote>Your history stays on this phone.</PrivacyNote>
-        <LeaveImportGuard onCancelImport={importJob.cancel} />
-      </FormScreen>
+      </ImportProgressScreen>
     );
   }
   if (state.status === 'failed') {
-    return (
-      <FormScreen title={HISTORY_IMPORT_TITLE}>
-        <ErrorState
-          title="The import could not finish"
-          message="Check that this phone has free space, then try again. Nothing is added twice."
-          onRetry={startImport}
-        />
-      </FormScreen>
-    );
+    return <ImportErrorScreen title={HISTORY_IMPORT_TITLE} onRetry={startImport} />;
   }
   if (state.status === 'finished') {
     const { plan: importedPlan, result } = state.result;

@@ -9,7 +9,7 @@ import {
 import type { JobOptions } from '../../../core/storage/job';
 import { useDb, useServices } from '../../../services/ServicesContext';
 import { useShowToast } from '../../../ui/Toast';
-import { useJob, type JobState } from '../../data/useJob';
+import { useJob, type JobState } from '../../jobs/useJob';
 
 interface HistoryScanner {
   state: JobState<ScanPhase, HistoryScan>;

@@ -1,10 +1,20 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../../ui/Text';
+import { Text } from './Text';
 
 export interface Total {
   value: string;
   label: string;
+}
+
+/** `plural` defaults to `singular` followed by an s. */
+export function createCountTotal(
+  { formatNumber }: { formatNumber(value: number): string },
+  count: number,
+  singular: string,
+  plural = `${singular}s`,
+): Total {
+  return { value: formatNumber(count), label: count === 1 ? singular : plural };
 }
 
 /** A row of large figures. It wraps when the text is large. */

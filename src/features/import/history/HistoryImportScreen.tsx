@@ -1,22 +1,21 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import type { ReactNode } from 'react';
-import type { ScanPhase } from '../../core/import/history/scanHistoryFiles';
-import { Banner } from '../../ui/Banner';
-import { Button } from '../../ui/Button';
-import { FormScreen } from '../../ui/FormScreen';
-import { JobProgressScreen, type JobStep } from '../data/JobProgressScreen';
-import { ExportInstructions } from './history/ExportInstructions';
-import { NothingToImportScreen } from './history/NothingToImportScreen';
-import { ScannedHistoryScreen } from './history/ScannedHistoryScreen';
-import { HISTORY_IMPORT_TITLE } from './history/title';
-import { useHistoryScan } from './history/useHistoryScan';
-import { LeaveImportGuard } from './LeaveImportGuard';
-import { PrivacyNote } from './PrivacyNote';
+import type { ScanPhase } from '../../../core/import/history/scanHistoryFiles';
+import { Banner } from '../../../ui/Banner';
+import { Button } from '../../../ui/Button';
+import { FormScreen } from '../../../ui/FormScreen';
+import { JobProgressScreen, type JobStep } from '../../jobs/JobProgressScreen';
+import { PrivacyNote } from '../PrivacyNote';
+import { ExportInstructions } from './ExportInstructions';
+import { HISTORY_IMPORT_TITLE } from './historyImportTitle';
+import { NothingToImportScreen } from './NothingToImportScreen';
+import { ScannedHistoryScreen } from './ScannedHistoryScreen';
+import { useHistoryScan } from './useHistoryScan';
 
 const SCAN_STEPS: JobStep<ScanPhase>[] = [
-  { phase: 'reading', label: 'Reading your files', share: 0.6 },
-  { phase: 'detecting', label: 'Finding stops', share: 0.4 },
+  { phase: 'reading', label: 'Reading your files', weight: 0.6 },
+  { phase: 'detecting', label: 'Finding stops', weight: 0.4 },
 ];
 
 export function HistoryImportScreen(): ReactNode {
@@ -24,16 +23,14 @@ export function HistoryImportScreen(): ReactNode {
 
   if (state.status === 'running') {
     return (
-      <>
-        <JobProgressScreen
-          title={HISTORY_IMPORT_TITLE}
-          description="Many years can take a few minutes. You will see a preview before anything is added."
-          steps={SCAN_STEPS}
-          progress={state.progress}
-          onCancel={cancel}
-        />
-        <LeaveImportGuard onCancelImport={cancel} />
-      </>
+      <JobProgressScreen
+        title={HISTORY_IMPORT_TITLE}
+        description="Many years can take a few minutes. You see a preview before anything is added."
+        activity="importing"
+        steps={SCAN_STEPS}
+        progress={state.progress}
+        onCancel={cancel}
+      />
     );
   }
   if (state.status === 'finished') {
@@ -57,7 +54,7 @@ export function HistoryImportScreen(): ReactNode {
           icon={CircleAlert}
           tone="danger"
           title="The files could not be read"
-          message="Check that this phone has free space, then choose them again. Your journal has not changed."
+          message="Check that this phone has free space, then choose them again. Nothing in your journal has changed."
         />
       )}
       <ExportInstructions />

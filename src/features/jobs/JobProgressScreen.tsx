@@ -5,21 +5,23 @@ import type { JobProgress } from '../../core/storage/job';
 import { Button } from '../../ui/Button';
 import { FormScreen } from '../../ui/FormScreen';
 import { Icon } from '../../ui/Icon';
+import { PaddedCard } from '../../ui/PaddedCard';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Text } from '../../ui/Text';
 import { useColors } from '../../ui/theme';
-import { PaddedCard } from './PaddedCard';
+import { LeaveJobGuard, type JobActivity } from './LeaveJobGuard';
 
 export interface JobStep<Phase extends string> {
   phase: Phase;
   label: string;
-  /** The step's part of the progress bar. The shares of a job add up to 1. */
-  share: number;
+  /** The step's part of the progress bar. The weights of a job add up to 1. */
+  weight: number;
 }
 
 interface JobProgressScreenProps<Phase extends string> {
   title: string;
   description: string;
+  activity: JobActivity;
   steps: JobStep<Phase>[];
   progress: JobProgress<Phase> | null;
   onCancel: () => void;
@@ -28,6 +30,7 @@ interface JobProgressScreenProps<Phase extends string> {
 export function JobProgressScreen<Phase extends string>({
   title,
   description,
+  activity,
   steps,
   progress,
   onCancel,
@@ -37,8 +40,8 @@ export function JobProgressScreen<Phase extends string>({
     0,
     steps.findIndex((step) => step.phase === progress?.phase),
   );
-  const finishedShare = steps.slice(0, stepIndex).reduce((sum, step) => sum + step.share, 0);
-  const fraction = finishedShare + (steps[stepIndex]?.share ?? 0) * (progress?.fraction ?? 0);
+  const finishedWeight = steps.slice(0, stepIndex).reduce((sum, step) => sum + step.weight, 0);
+  const fraction = finishedWeight + (steps[stepIndex]?.weight ?? 0) * (progress?.fraction ?? 0);
 
   return (
     <FormScreen
@@ -67,6 +70,7 @@ export function JobProgressScreen<Phase extends string>({
         ))}
         <ProgressBar fraction={fraction} label="Keep the app open" />
       </PaddedCard>
+      <LeaveJobGuard activity={activity} onCancelJob={onCancel} />
     </FormScreen>
   );
 }

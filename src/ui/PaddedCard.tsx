@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card } from '../../ui/Card';
+import { Card } from './Card';
 
 export function PaddedCard({ children }: { children: ReactNode }): ReactNode {
   return <Card style={styles.card}>{children}</Card>;

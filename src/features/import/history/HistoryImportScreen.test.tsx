@@ -1,16 +1,15 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { COORDINATE_A, COORDINATE_B } from '../../../test/support/factories';
-import { createTimelineFile } from '../../../test/support/historyFiles';
-import { dumpJournal } from '../../../test/support/historyImport';
-import { createTestServices, renderApp } from '../../../test/support/renderApp';
-import { TEST_NOW_MS } from '../../../test/support/testJournal';
-import { DATABASE_PATH } from '../../core/files/paths';
-import { STAGING_DIRECTORY } from '../../core/import/stagingDirectory';
-import { DAY_MS, HOUR_MS } from '../../core/time/durations';
+import { COORDINATE_A, COORDINATE_B } from '../../../../test/support/factories';
+import { createTimelineFile } from '../../../../test/support/historyFiles';
+import { dumpJournal } from '../../../../test/support/historyImport';
+import { pressButton } from '../../../../test/support/pressButton';
+import { createTestServices, renderApp } from '../../../../test/support/renderApp';
+import { TEST_NOW_MS } from '../../../../test/support/testJournal';
+import { DATABASE_PATH } from '../../../core/files/paths';
+import { STAGING_DIRECTORY } from '../../../core/import/stagingDirectory';
+import { DAY_MS, HOUR_MS } from '../../../core/time/durations';
 
 type TestServices = Awaited<ReturnType<typeof createTestServices>>;
-
-const WAIT_OPTIONS = { timeout: 20_000 };
 
 function createVisit(daysAgo: number, coordinate = COORDINATE_A) {
   const startMs = TEST_NOW_MS - daysAgo * DAY_MS;
@@ -20,18 +19,10 @@ function createVisit(daysAgo: number, coordinate = COORDINATE_A) {
 /** One stop within the free 30 days and one before them. */
 const TIMELINE = createTimelineFile([createVisit(3), createVisit(100, COORDINATE_B)]);
 
-function findText(text: string | RegExp) {
-  return screen.findByText(text, {}, WAIT_OPTIONS);
-}
-
-async function press(name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole('button', { name }, WAIT_OPTIONS));
-}
-
 async function chooseFile(services: TestServices, content = TIMELINE) {
   services.documentPicker.setNextResult([{ name: 'Timeline.json', content }]);
   await renderApp(services, '/import/history');
-  await press('Choose files');
+  await pressButton('Choose files');
 }
 
 async function listStops({ db }: TestServices) {
@@ -43,7 +34,7 @@ test('the preview shows the range, the counts and the lookups before anything is
 
   await chooseFile(services);
 
-  expect(await findText('2 stops')).toBeOnTheScreen();
+  expect(await screen.findByText('2 stops')).toBeOnTheScreen();
   expect(screen.getByText('24 Jan 2026 – 1 May 2026')).toBeOnTheScreen();
   expect(screen.getByText('4 route points')).toBeOnTheScreen();
   expect(screen.getByText(/^2 places will be looked up in random order/)).toBeOnTheScreen();
@@ -54,30 +45,32 @@ test('an import reports what it added', async () => {
   const services = await createTestServices({ isPlusOwned: true });
   await chooseFile(services);
 
-  await press('Import');
+  await pressButton('Import');
 
-  expect(await findText('Added 2 stops and 4 route points to your journal.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Added 2 stops and 4 route points to your journal.'),
+  ).toBeOnTheScreen();
   expect(await listStops(services)).toHaveLength(2);
 });
 
 test('the result leads to the last imported day', async () => {
   await chooseFile(await createTestServices({ isPlusOwned: true }));
-  await press('Import');
+  await pressButton('Import');
 
-  await press('See it in your journal');
+  await pressButton('See it in your journal');
 
-  expect(await findText(/Friday.*1 May|^1 May/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Friday.*1 May|^1 May/)).toBeOnTheScreen();
 });
 
 test('the lookup switch defers every lookup', async () => {
   const services = await createTestServices({ isPlusOwned: true });
   await chooseFile(services);
-  await findText('2 stops');
+  await screen.findByText('2 stops');
 
   await fireEvent(screen.getByLabelText('Look up only when opened'), 'valueChange', true);
-  await press('Import');
+  await pressButton('Import');
 
-  await findText('Import complete');
+  await screen.findByText('Import complete');
   const { places } = await dumpJournal(services.db);
   expect(places).toMatchObject([{ is_lookup_deferred: 1 }, { is_lookup_deferred: 1 }]);
 });
@@ -86,9 +79,9 @@ test('without Plus only the past 30 days are imported', async () => {
   const services = await createTestServices();
   await chooseFile(services);
 
-  await press('Import the past 30 days');
+  await pressButton('Import the past 30 days');
 
-  await findText('Import complete');
+  await screen.findByText('Import complete');
   expect(await listStops(services)).toMatchObject([{ day: '2026-05-01' }]);
 });
 
@@ -96,11 +89,11 @@ test('buying Plus from the preview unlocks the whole range', async () => {
   const services = await createTestServices();
   await chooseFile(services);
 
-  await press('Unlock everything with Plus');
-  await press(/^Buy Plus ·/);
-  await press('Import');
+  await pressButton('Unlock with Plus');
+  await pressButton(/^Buy Plus ·/);
+  await pressButton('Import');
 
-  await findText('Import complete');
+  await screen.findByText('Import complete');
   expect(await listStops(services)).toHaveLength(2);
 });
 
@@ -109,9 +102,9 @@ test('low storage warns before the import', async () => {
   services.fileStore.setFreeBytes(150_000_000);
   await chooseFile(services);
 
-  await press('Import');
+  await pressButton('Import');
 
-  expect(await findText('This phone is low on space')).toBeOnTheScreen();
+  expect(await screen.findByText('This phone is low on space')).toBeOnTheScreen();
   expect(await listStops(services)).toEqual([]);
 });
 
@@ -122,14 +115,14 @@ test.each([
 ])('%s shows why it cannot be imported', async (content, expectedText) => {
   await chooseFile(await createTestServices(), content);
 
-  expect(await findText(expectedText)).toBeOnTheScreen();
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Import' })).toBeNull();
 });
 
 test('a file that ends early is previewed with a warning', async () => {
   await chooseFile(await createTestServices({ isPlusOwned: true }), TIMELINE.slice(0, -20));
 
-  expect(await findText('1 file could not be read in full')).toBeOnTheScreen();
+  expect(await screen.findByText('1 file could not be read in full')).toBeOnTheScreen();
   expect(screen.getByText('1 stop')).toBeOnTheScreen();
 });
 
@@ -138,20 +131,20 @@ test('cancelling while reading returns to the instructions', async () => {
   jest.spyOn(services.fileStore, 'openReader').mockReturnValue(new Promise(() => undefined));
   await chooseFile(services);
 
-  await press('Cancel');
+  await pressButton('Cancel');
 
-  expect(await findText('Export from Google Maps')).toBeOnTheScreen();
+  expect(await screen.findByText('Export from Google Maps')).toBeOnTheScreen();
 });
 
 test('going back while reading asks first', async () => {
   const services = await createTestServices();
   jest.spyOn(services.fileStore, 'openReader').mockReturnValue(new Promise(() => undefined));
   await chooseFile(services);
-  await findText('Reading your files');
+  await screen.findByText('Reading your files');
 
-  await press('Back');
+  await pressButton('Back');
 
-  expect(await findText('Stop importing?')).toBeOnTheScreen();
+  expect(await screen.findByText('Stop importing?')).toBeOnTheScreen();
 });
 
 test('a storage failure while reading is explained', async () => {
@@ -160,7 +153,7 @@ test('a storage failure while reading is explained', async () => {
 
   await chooseFile(services);
 
-  expect(await findText('The files could not be read')).toBeOnTheScreen();
+  expect(await screen.findByText('The files could not be read')).toBeOnTheScreen();
 });
 
 test('trying again completes a failed import as one job', async () => {
@@ -170,24 +163,25 @@ test('trying again completes a failed import as one job', async () => {
     `create trigger fail before insert on points begin select raise(abort, 'full'); end`,
   );
   await chooseFile(services);
-  await press('Import');
-  await findText('The import could not finish');
+  await pressButton('Import');
+  await screen.findByText('The import could not finish');
   await connection.execute('drop trigger fail');
 
-  await press('Try again');
+  await pressButton('Try again');
 
-  expect(await findText('Added 2 stops and 4 route points to your journal.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Added 2 stops and 4 route points to your journal.'),
+  ).toBeOnTheScreen();
 });
 
 test('leaving the preview deletes the staged history', async () => {
   const services = await createTestServices({ isPlusOwned: true });
   await chooseFile(services);
-  await findText('2 stops');
+  await screen.findByText('2 stops');
 
-  await press('Back');
+  await pressButton('Back');
 
-  await waitFor(
-    async () => expect(await services.fileStore.listDirectory(STAGING_DIRECTORY)).toEqual([]),
-    WAIT_OPTIONS,
+  await waitFor(async () =>
+    expect(await services.fileStore.listDirectory(STAGING_DIRECTORY)).toEqual([]),
   );
 });
