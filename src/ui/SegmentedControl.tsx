@@ -45,7 +45,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: 22,
     backgroundColor: colors.surfaceMuted,
   },
-  touchArea: { flexGrow: 1, minWidth: 72, minHeight: MIN_TOUCH_SIZE, padding: 3 },
+  touchArea: { flexGrow: 1, minWidth: 56, minHeight: MIN_TOUCH_SIZE, padding: 3 },
   segment: { flexGrow: 1, paddingHorizontal: 8, borderRadius: 19, justifyContent: 'center' },
   selectedSegment: {
     backgroundColor: colors.surfaceRaised,

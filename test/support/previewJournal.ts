@@ -1,9 +1,9 @@
 import type { PreviewPage } from '../browser/PreviewPage';
 
-const LONG_PLACE_NAME =
+export const LONG_PLACE_NAME =
   'Confeitaria e Casa de Chá da Senhora da Boa Viagem do Cais das Pedras de Massarelos';
 const LONG_LOCALITY = 'Lordelo do Ouro e Massarelos';
-const LONG_ENTRY_TEXT = 'We talked about food until the tide had turned twice. '.repeat(40);
+export const LONG_ENTRY_TEXT = 'We talked about food until the tide had turned twice. '.repeat(40);
 
 /** Renames a table, so that every query of it fails from now on. */
 export function hideTable(app: PreviewPage, tableName: string) {
@@ -23,4 +23,23 @@ export function lengthenJournalText(app: PreviewPage) {
     },
     { name: LONG_PLACE_NAME, locality: LONG_LOCALITY, text: LONG_ENTRY_TEXT },
   );
+}
+
+/** Extends every tag to the limit of 30 characters, and gives every file a very long name. */
+export function lengthenTagsAndFileNames(app: PreviewPage) {
+  return app.page.evaluate(async () => {
+    const { db } = window.preview;
+    for (const { id, name } of await db.selectFrom('tags').select(['id', 'name']).execute()) {
+      await db
+        .updateTable('tags')
+        .set({ name: name.padEnd(30, 'w') })
+        .where('id', '=', id)
+        .execute();
+    }
+    await db
+      .updateTable('entries')
+      .set({ file_name: 'Reservation_confirmation_cooking_class_2027-06-11_FINAL_v2.pdf' })
+      .where('type', '=', 'file')
+      .execute();
+  });
 }

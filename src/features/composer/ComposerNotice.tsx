@@ -98,8 +98,9 @@ export function ComposerNotice({ notice, onRetryCopy }: ComposerNoticeProps): Re
   // `Banner` announces its own errors.
   useAnnouncement(banner.tone === 'danger' ? null : banner.title);
 
-  if (notice === 'copy_failed')
+  if (notice === 'copy_failed') {
     return <Banner {...banner} action={{ label: 'Try again', onPress: onRetryCopy }} />;
+  }
   if (notice === 'camera_denied' || notice === 'library_denied' || notice === 'microphone_denied') {
     return (
       <Banner

@@ -33,8 +33,9 @@ export function ComposerScreen(): ReactNode {
     gcTime: 0,
   });
 
-  if (draftQuery.data)
+  if (draftQuery.data) {
     return <DraftEditor key={draftQuery.data.draft.id} openedDraft={draftQuery.data} />;
+  }
   return (
     <ModalFrame>
       {draftQuery.isPending && <LoadingState />}

@@ -55,8 +55,9 @@ export function TypePicker({ draftType, capture, onSelectText }: TypePickerProps
   }
 
   function confirmCapture(type: MediaType): void {
-    if (draftType === 'text' || (draftType === 'photo' && type === 'photo'))
+    if (draftType === 'text' || (draftType === 'photo' && type === 'photo')) {
       return startCapture(type);
+    }
     setReplacementType(type);
     setOpenSheet('replace');
   }

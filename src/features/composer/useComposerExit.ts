@@ -59,8 +59,9 @@ export function useComposerExit({
     mutationFn: () => session.save(),
     onSuccess(result): void {
       if (result.status === 'plus_required') return requirePlus(() => saveMutation.mutate());
-      if (result.status === 'invalid')
+      if (result.status === 'invalid') {
         return showNotice({ violation: result.violations[0] ?? 'empty' });
+      }
       haptics.playSuccess();
       leaveComposer();
     },
@@ -75,8 +76,9 @@ export function useComposerExit({
   });
   const deleteMutation = useMutation({
     async mutationFn() {
-      for (const entryId of session.getDraft().editedEntryIds)
+      for (const entryId of session.getDraft().editedEntryIds) {
         await deleteEntry(database.db, entryId);
+      }
       await session.discard();
     },
     onSuccess: leaveComposer,

@@ -29,8 +29,9 @@ export function FileRow({
   const shareMutation = useShareMediaFile('This file could not be opened. Try again.');
   const title = fileName ?? 'File';
 
-  if (isMissing)
+  if (isMissing) {
     return <MediaRow icon={FileX} title={title} subtitle="File missing" isUnavailable />;
+  }
   const details = [
     findFileExtension(title)?.toUpperCase(),
     sizeBytes !== null && formatBytes(sizeBytes),

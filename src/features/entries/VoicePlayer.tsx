@@ -67,8 +67,9 @@ export function VoicePlayer({
   // Seeking waits for the release, because a touch on the track can turn into a scroll.
   const [scrubSeconds, setScrubSeconds] = useState<number | null>(null);
 
-  if (isMissing)
+  if (isMissing) {
     return <MediaRow icon={MicOff} title="Voice note" subtitle="Recording missing" isUnavailable />;
+  }
 
   const isPlaying = playback.status === 'playing';
   const positionSeconds = scrubSeconds ?? playback.positionSeconds;

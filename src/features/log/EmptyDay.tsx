@@ -9,10 +9,12 @@ import { TrailIllustration } from '../../ui/TrailIllustration';
 import { useRecordingStatus } from '../recording/useRecordingStatus';
 
 function describeEmptyToday(problem: RecordingProblem | null): string {
-  if (problem === null)
+  if (problem === null) {
     return 'Carry on with your day. Stay somewhere for a few minutes and it appears here.';
-  if (problem === 'off')
+  }
+  if (problem === 'off') {
     return 'Add one by hand, or turn on recording and stops will add themselves.';
+  }
   if (problem === 'denied' || problem === 'servicesDisabled') {
     return 'Add one by hand, or turn on location and stops will add themselves.';
   }

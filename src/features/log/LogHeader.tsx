@@ -2,13 +2,16 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { addDays } from '../../core/time/days';
 import { useFormatter, useToday } from '../../services/LocaleContext';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
-import { SCREEN_MARGIN } from '../../ui/theme';
+import { MIN_TOUCH_SIZE, SCREEN_MARGIN } from '../../ui/theme';
 import { JournalCalendarSheet } from '../calendar/JournalCalendarSheet';
+
+/** The average width of a character in the `display` style, in points. */
+const TITLE_CHARACTER_WIDTH = 18;
 
 interface LogHeaderProps {
   day: string;
@@ -20,28 +23,29 @@ export function LogHeader({ day, onSelectDay }: LogHeaderProps): ReactNode {
   const { formatDay, formatRelativeDay } = useFormatter();
   const [isCalendarVisible, setIsCalendarVisible] = useState(false);
   const isRecent = day >= addDays(today, -1);
+  const title = formatRelativeDay(day, day.slice(0, 4) === today.slice(0, 4) ? 'short' : 'date');
+  const titleWidth = useWindowDimensions().width - 2 * SCREEN_MARGIN - 3 * MIN_TOUCH_SIZE;
+  const isCompact = title.length * TITLE_CHARACTER_WIDTH > titleWidth;
 
   return (
     <View style={styles.header}>
-      <View style={styles.titles}>
-        <Text variant="overline">{formatDay(day, isRecent ? 'long' : 'weekdayName')}</Text>
-        <Text variant="display" role="heading">
-          {formatRelativeDay(day, day.slice(0, 4) === today.slice(0, 4) ? 'short' : 'date')}
+      <Text variant="overline">{formatDay(day, isRecent ? 'long' : 'weekdayName')}</Text>
+      <View style={styles.titleRow}>
+        <Text variant={isCompact ? 'title' : 'display'} role="heading" style={styles.title}>
+          {title}
         </Text>
-      </View>
-      <View style={styles.buttons}>
         <IconButton
           icon={ChevronLeft}
           label="Previous day"
           onPress={() => onSelectDay(addDays(day, -1))}
         />
-        {day < today && (
-          <IconButton
-            icon={ChevronRight}
-            label="Next day"
-            onPress={() => onSelectDay(addDays(day, 1))}
-          />
-        )}
+        {/* It stays on today, so that repeated taps on "Previous day" hit the same button. */}
+        <IconButton
+          icon={ChevronRight}
+          label="Next day"
+          isDisabled={day >= today}
+          onPress={() => onSelectDay(addDays(day, 1))}
+        />
         <IconButton
           icon={CalendarDays}
           label="Choose a day"
@@ -60,14 +64,7 @@ export function LogHeader({ day, onSelectDay }: LogHeaderProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: {
-    paddingHorizontal: SCREEN_MARGIN,
-    paddingTop: 10,
-    paddingBottom: 8,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-  },
-  titles: { flexGrow: 1, flexShrink: 1 },
-  buttons: { flexDirection: 'row', marginLeft: 'auto' },
+  header: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 10, paddingBottom: 6 },
+  titleRow: { flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1 },
 });

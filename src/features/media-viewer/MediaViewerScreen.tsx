@@ -40,8 +40,9 @@ function MediaViewer(): ReactNode {
 
   const entries = pages?.entries ?? [];
   const selectedIndex = entries.findIndex((entry) => entry.id === selection.entryId);
-  if (selectedIndex >= 0 && selectedIndex !== selection.index)
+  if (selectedIndex >= 0 && selectedIndex !== selection.index) {
     setSelection({ ...selection, index: selectedIndex });
+  }
   // After a deletion, the next page takes the index of the selected one.
   const activeEntry = entries[selectedIndex] ?? entries[selection.index] ?? entries.at(-1);
 

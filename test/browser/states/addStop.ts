@@ -1,3 +1,4 @@
+import { hideTable } from '../../support/previewJournal';
 import type { ScreenState } from '../screenState';
 
 const PAST_STOP_PATH = '/add-stop?day=2027-05-23';
@@ -51,7 +52,7 @@ export const states: ScreenState[] = [
     name: 'add-stop-error',
     async setUp(app) {
       await app.open({ journal: 'empty' });
-      await app.failQueries('from "stops"');
+      await hideTable(app, 'stops');
       await app.navigate(PAST_STOP_PATH);
       await app.waitForText('The map could not be opened');
     },

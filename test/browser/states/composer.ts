@@ -1,4 +1,9 @@
-import { lengthenContent, LONG_PLACE_NAME, LONG_TAGS, LONG_TEXT } from '../longContent';
+import {
+  hideTable,
+  lengthenJournalText,
+  LONG_ENTRY_TEXT,
+  LONG_PLACE_NAME,
+} from '../../support/previewJournal';
 import type { PreviewPage } from '../PreviewPage';
 import type { ScreenState } from '../screenState';
 
@@ -193,9 +198,9 @@ export const states: ScreenState[] = [
     name: 'composer-long-content',
     async setUp(app) {
       await openComposer(app);
-      await lengthenContent(app);
-      await app.page.getByLabel('Entry text').fill(LONG_TEXT.slice(0, 250));
-      await app.page.getByLabel('Tags', { exact: true }).fill(`${LONG_TAGS.join()},`);
+      await lengthenJournalText(app);
+      await app.page.getByLabel('Entry text').fill(LONG_ENTRY_TEXT.slice(0, 250));
+      await app.page.getByLabel('Tags', { exact: true }).fill(`lunch, ${'w'.repeat(30)},`);
       await app.getControl(`Place: ${LONG_PLACE_NAME}`).waitFor();
     },
   },
@@ -203,7 +208,7 @@ export const states: ScreenState[] = [
     name: 'composer-save-failed',
     async setUp(app) {
       await writeNote(app);
-      await app.failQueries('insert into "entries"');
+      await hideTable(app, 'entry_tags');
       await app.tap('Save');
       await app.waitForText('This entry could not be saved');
     },
@@ -212,7 +217,7 @@ export const states: ScreenState[] = [
     name: 'composer-error',
     async setUp(app) {
       await app.open({ journal: 'empty' });
-      await app.failQueries('from "entries"');
+      await hideTable(app, 'entries');
       await app.navigate('/composer?entryId=unknown');
       await app.waitForText('This entry could not be opened');
     },

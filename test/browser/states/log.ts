@@ -1,4 +1,9 @@
-import { lengthenContent, LONG_PLACE_NAME } from '../longContent';
+import {
+  hideTable,
+  lengthenJournalText,
+  lengthenTagsAndFileNames,
+  LONG_PLACE_NAME,
+} from '../../support/previewJournal';
 import type { PreviewPage } from '../PreviewPage';
 import type { ScreenState } from '../screenState';
 
@@ -122,7 +127,8 @@ export const states: ScreenState[] = [
     name: 'log-long-content',
     async setUp(app) {
       await app.open();
-      await lengthenContent(app);
+      await lengthenJournalText(app);
+      await lengthenTagsAndFileNames(app);
       await app.waitForText(LONG_PLACE_NAME);
     },
   },
@@ -146,7 +152,7 @@ export const states: ScreenState[] = [
     name: 'log-error',
     async setUp(app) {
       await app.open({ journal: 'empty' });
-      await app.failQueries('from "stops"');
+      await hideTable(app, 'stops');
       await app.tap('Previous day');
       await app.waitForText('This day could not be opened');
     },

@@ -1,4 +1,4 @@
-import { lengthenContent, LONG_PLACE_NAME } from '../longContent';
+import { hideTable, lengthenJournalText, LONG_PLACE_NAME } from '../../support/previewJournal';
 import type { PreviewPage } from '../PreviewPage';
 import type { ScreenState } from '../screenState';
 
@@ -47,7 +47,7 @@ export const states: ScreenState[] = [
     name: 'media-viewer-long-content',
     async setUp(app) {
       await openSavedMedia(app, 'Photo');
-      await lengthenContent(app);
+      await lengthenJournalText(app);
       await app.page.getByRole('heading', { name: LONG_PLACE_NAME }).waitFor();
     },
   },
@@ -69,7 +69,7 @@ export const states: ScreenState[] = [
     name: 'media-viewer-error',
     async setUp(app) {
       await app.open({ journal: 'empty' });
-      await app.failQueries('from "entries"');
+      await hideTable(app, 'entries');
       await app.navigate('/viewer?entryId=unknown');
       await app.waitForText('This photo or video could not be opened');
     },

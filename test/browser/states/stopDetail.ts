@@ -1,4 +1,9 @@
-import { lengthenContent, LONG_PLACE_NAME } from '../longContent';
+import {
+  hideTable,
+  lengthenJournalText,
+  lengthenTagsAndFileNames,
+  LONG_PLACE_NAME,
+} from '../../support/previewJournal';
 import type { PreviewPage } from '../PreviewPage';
 import type { ScreenState } from '../screenState';
 
@@ -141,7 +146,8 @@ export const states: ScreenState[] = [
     name: 'stop-detail-long-content',
     async setUp(app) {
       await openStop(app, 'Harbour Café');
-      await lengthenContent(app);
+      await lengthenJournalText(app);
+      await lengthenTagsAndFileNames(app);
       await app.getControl(`${LONG_PLACE_NAME}, rename`).waitFor();
     },
   },
@@ -149,7 +155,8 @@ export const states: ScreenState[] = [
     name: 'stop-detail-long-file-name',
     async setUp(app) {
       await app.open();
-      await lengthenContent(app);
+      await lengthenJournalText(app);
+      await lengthenTagsAndFileNames(app);
       await openFirstEntry(app, 'file');
     },
   },
@@ -157,7 +164,7 @@ export const states: ScreenState[] = [
     name: 'stop-detail-error',
     async setUp(app) {
       await app.open({ journal: 'empty' });
-      await app.failQueries('from "stops"');
+      await hideTable(app, 'stops');
       await app.navigate('/stop/unknown');
       await app.waitForText('This stop could not be opened');
     },
