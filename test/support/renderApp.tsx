@@ -7,6 +7,9 @@ import type { AppServices } from '../../src/services/appServices';
 import { ServicesContext } from '../../src/services/ServicesContext';
 import { createTestJournal } from './testJournal';
 
+// The router treats `initialUrl` as a link from outside, whose path the app discards.
+jest.mock('../../src/app/+native-intent', () => ({}));
+
 interface TestServicesOptions {
   /** False for a fresh install. True also allows location at all times. */
   isOnboarded?: boolean;
