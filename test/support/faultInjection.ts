@@ -14,11 +14,13 @@ export interface FaultyJournal {
   /** Makes the step with this zero-based index fail, counting from this call. */
   failAtStep(stepIndex: number, kind: FaultKind): void;
   hasFailed(): boolean;
+  /** Closes the files that the simulated process left open. */
+  exit(): Promise<void>;
   /** Ends the simulated process, and opens its directory as the next launch would. */
   relaunch(): Promise<NodeJournal>;
 }
 
-/** A step is a call of the file store or the archiver, or an open, statement or close of SQLite. */
+/** A step is a call of the file store, a reader or the archiver, or an open, statement or close of SQLite. */
 export function createFaultyJournal(journal: NodeJournal): FaultyJournal {
   let fault: { remainingStepCount: number; kind: FaultKind } | null = null;
   let hasFailed = false;
@@ -35,7 +37,7 @@ export function createFaultyJournal(journal: NodeJournal): FaultyJournal {
   function wrapMethods<Target extends object>(target: Target): Target {
     const entries = Object.entries(target).map(([name, method]) => [
       name,
-      name === 'getUri'
+      name === 'getUri' || typeof method !== 'function'
         ? method
         : async (...parameters: unknown[]) => {
             beginStep();
@@ -45,7 +47,14 @@ export function createFaultyJournal(journal: NodeJournal): FaultyJournal {
     return Object.fromEntries(entries);
   }
 
-  const fileStore = wrapMethods(journal.fileStore);
+  const fileStore = wrapMethods<NodeJournal['fileStore']>({
+    ...journal.fileStore,
+    async openReader(uri) {
+      const reader = await journal.fileStore.openReader(uri);
+      closeFunctions.push(reader.close);
+      return wrapMethods(reader);
+    },
+  });
   const sqlite = wrapMethods<SqliteEngine>({
     async open(path) {
       const connection = await journal.sqlite.open(path);
@@ -68,14 +77,19 @@ export function createFaultyJournal(journal: NodeJournal): FaultyJournal {
     db: database.db,
   });
 
+  async function exit(): Promise<void> {
+    for (const close of closeFunctions) await close();
+  }
+
   return {
     services: { ...services, archiver: wrapMethods(services.archiver) },
     failAtStep(stepIndex, kind) {
       fault = { remainingStepCount: stepIndex, kind };
     },
     hasFailed: () => hasFailed,
+    exit,
     async relaunch() {
-      for (const close of closeFunctions) await close();
+      await exit();
       return openNodeJournal(journal.rootDirectory, journal.clock);
     },
   };

@@ -1,6 +1,7 @@
 import type { JournalDatabase } from '../database/journalDatabase';
 import type { SqliteEngine } from '../database/sqliteEngine';
 import type { FileStore } from '../files/fileStore';
+import { getMissingBytes } from '../files/freeSpace';
 import {
   CONTENT_DIRECTORY,
   DATABASE_PATH,
@@ -8,12 +9,16 @@ import {
   toStorePath,
 } from '../files/paths';
 import { deletePendingFiles } from '../media/pendingFiles';
-import { visitInSlices, type JobOptions } from '../storage/job';
+import {
+  createTimeSlicer,
+  forEachInBatches,
+  type JobOptions,
+  type TimeSlicer,
+} from '../storage/job';
 import { createExportDirectoryPath, EXPORTS_DIRECTORY } from '../storage/temporaryExports';
 import { getToday, type Clock } from '../time/clock';
 import type { Archiver } from './archiver';
 import { normalizePassword } from './backupPassword';
-import { getMissingBytes } from './freeSpace';
 import {
   BACKUP_FORMAT,
   BACKUP_FORMAT_VERSION,
@@ -65,10 +70,11 @@ interface BackupJob extends BackupDependencies, BackupOptions {
   archivePath: string;
   createdAtMs: number;
   mediaBytes: number;
+  yieldIfDue: TimeSlicer;
 }
 
-/** Deletes earlier exports if that is the only way to make room. Returns the bytes still missing. */
-async function makeRoom(fileStore: FileStore, mediaBytes: number): Promise<number> {
+/** Deletes earlier exports if the backup does not fit otherwise. Returns the bytes still missing. */
+async function reclaimSpace(fileStore: FileStore, mediaBytes: number): Promise<number> {
   const databaseBytes = await fileStore.getSizeBytes(DATABASE_PATH);
   const requiredBytes = mediaBytes + TABLE_SPACE_FACTOR * databaseBytes;
   if ((await getMissingBytes(fileStore, requiredBytes)) === 0) return 0;
@@ -80,21 +86,21 @@ async function makeRoom(fileStore: FileStore, mediaBytes: number): Promise<numbe
 async function writeWorkDirectory(
   job: BackupJob,
 ): Promise<{ expectedPaths: string[]; manifest: Manifest }> {
-  const { fileStore, workDirectory, signal } = job;
+  const { fileStore, workDirectory, yieldIfDue } = job;
   const snapshot = await writeSnapshot(job, {
     directory: workDirectory,
-    signal,
+    yieldIfDue,
     onProgress: (fraction) => job.onProgress?.({ phase: 'reading', fraction }),
   });
 
   const storedPaths = new Set<string>();
   const storedNames = await fileStore.listDirectory(toStorePath(MEDIA_DIRECTORY_NAME));
-  await visitInSlices(storedNames, signal, (name) => {
+  await forEachInBatches(storedNames, yieldIfDue, (name) => {
     storedPaths.add(`${MEDIA_DIRECTORY_NAME}/${name}`);
   });
   const expectedPaths = [MANIFEST_PATH, ...snapshot.chunkPaths];
   const missingPaths: string[] = [];
-  await visitInSlices(snapshot.mediaPaths, signal, (path) => {
+  await forEachInBatches(snapshot.mediaPaths, yieldIfDue, (path) => {
     (storedPaths.has(path) ? expectedPaths : missingPaths).push(path);
   });
 
@@ -134,15 +140,15 @@ async function verifyArchive(
   expectedPaths: string[],
   tableBytes: number,
 ): Promise<void> {
-  const { fileStore, archiver, workDirectory, password, signal } = job;
+  const { fileStore, archiver, workDirectory, password, signal, yieldIfDue } = job;
   const archiveUri = fileStore.getUri(job.archivePath);
   job.onProgress?.({ phase: 'checking', fraction: 0 });
 
   const archivedPaths = new Set<string>();
-  await visitInSlices(await archiver.listEntries(archiveUri), signal, (entry) => {
+  await forEachInBatches(await archiver.listEntries(archiveUri), yieldIfDue, (entry) => {
     if (entry.isEncrypted === (password !== null)) archivedPaths.add(entry.path);
   });
-  await visitInSlices(expectedPaths, signal, (path) => {
+  await forEachInBatches(expectedPaths, yieldIfDue, (path) => {
     if (!archivedPaths.has(path)) throw new Error('The archive lacks an expected entry.');
   });
 
@@ -187,7 +193,7 @@ export async function createBackup(
   await fileStore.createDirectory(CONTENT_DIRECTORY);
 
   const mediaBytes = await fileStore.getSizeBytes(CONTENT_DIRECTORY);
-  const missingBytes = await makeRoom(fileStore, mediaBytes);
+  const missingBytes = await reclaimSpace(fileStore, mediaBytes);
   if (missingBytes > 0) return { status: 'insufficient_storage', missingBytes };
 
   const createdAtMs = clock.getNowMs();
@@ -201,6 +207,7 @@ export async function createBackup(
       archivePath: `${directory}/journal-backup-${getToday(clock)}.zip`,
       createdAtMs,
       mediaBytes,
+      yieldIfDue: createTimeSlicer(options.signal),
     });
   } catch (error) {
     await fileStore.delete(directory);

@@ -2,7 +2,7 @@ import { CompiledQuery, sql } from 'kysely';
 import * as v from 'valibot';
 import type { Db } from '../database/database';
 import type { FileStore } from '../files/fileStore';
-import { yieldUnlessCancelled } from '../storage/job';
+import type { TimeSlicer } from '../storage/job';
 import { BACKUP_TABLES, listMediaPaths, type BackupRow, type BackupTable } from './backupTables';
 import { InvalidBackupError } from './InvalidBackupError';
 import { getChunkPath, type Manifest } from './manifest';
@@ -18,7 +18,7 @@ interface LoadOptions {
   /** Holds the extracted tables. */
   directory: string;
   manifest: Manifest;
-  signal?: AbortSignal;
+  yieldIfDue: TimeSlicer;
   onProgress: (fraction: number) => void;
 }
 
@@ -53,7 +53,7 @@ async function insertRows(db: Db, table: BackupTable, rows: BackupRow[]): Promis
 
 /** Validates the rows and inserts them into the empty `db`. Returns the media paths they name. */
 export async function loadTables(options: LoadOptions): Promise<string[]> {
-  const { db, fileStore, directory, manifest, signal, onProgress } = options;
+  const { db, fileStore, directory, manifest, yieldIfDue, onProgress } = options;
   const totalChunkCount = Object.values(manifest.tables).reduce(
     (chunkCount, counts) => chunkCount + counts.chunk_count,
     0,
@@ -77,7 +77,7 @@ export async function loadTables(options: LoadOptions): Promise<string[]> {
 
       // The chunk size is not part of the format, and a statement has a limit of variables.
       for (let start = 0; start < chunk.output.length; start += table.chunkRowCount) {
-        await yieldUnlessCancelled(signal);
+        await yieldIfDue();
         const rows = chunk.output.slice(start, start + table.chunkRowCount);
         await insertRows(db, table, rows);
         mediaPaths.push(...listMediaPaths(table, rows));

@@ -1,8 +1,8 @@
 import type { PickedDocument } from '../files/documentPicker';
 import type { FileStore } from '../files/fileStore';
+import { getMissingBytes } from '../files/freeSpace';
 import { createExportDirectoryPath } from '../storage/temporaryExports';
 import type { Clock } from '../time/clock';
-import { getMissingBytes } from './freeSpace';
 
 const ANDROID_CONTENT_SCHEME = 'content://';
 

@@ -71,7 +71,23 @@ test('a backup that another zip tool packed again is accepted', async () => {
   expect((await restoreBackupBytes(createBackupServices(), bytes)).status).toBe('prepared');
 });
 
+test('a backup that a desktop zipped with its directory is restored whole', async () => {
+  const source = createBackupServices();
+  await insertSmallJournal(source, 'harbour');
+  const wrappedFiles: Files = new Map([['Backup 2/media/.DS_Store', 'Finder settings']]);
+  for (const [path, text] of await readZipFiles(await createBackupBytes(source))) {
+    wrappedFiles.set(`Backup 2/${path}`, text);
+    wrappedFiles.set(`__MACOSX/Backup 2/${path.replace(/[^/]+$/, '._$&')}`, 'Resource fork');
+  }
+  const target = createBackupServices();
+
+  await restoreBackupBytes(target, await createZipBytes(wrappedFiles));
+
+  expect(await readJournalContent(target)).toEqual(await readJournalContent(source));
+});
+
 test.each<[string, (files: Files) => void]>([
+  ['a second backup inside', (files) => files.set('older/manifest.json', '{}')],
   ['a missing manifest', (files) => files.delete('manifest.json')],
   ['the manifest of another app', (files) => files.set('manifest.json', '{"name":"other"}')],
   ['a manifest that is not JSON', (files) => files.set('manifest.json', '<manifest/>')],

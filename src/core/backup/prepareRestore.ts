@@ -1,21 +1,23 @@
 import type { SqliteEngine } from '../database/sqliteEngine';
 import type { FileStore } from '../files/fileStore';
 import { CONTENT_DIRECTORY_NAME, MEDIA_DIRECTORY_NAME } from '../files/paths';
+import { finishInterruptedJobs } from '../import/recoverImports';
 import { updateSearchIndex } from '../search/updateSearchIndex';
 import { updateSettings } from '../settings/settings';
-import { visitInSlices, yieldUnlessCancelled, type JobOptions } from '../storage/job';
+import {
+  createTimeSlicer,
+  forEachInBatches,
+  type JobOptions,
+  type TimeSlicer,
+} from '../storage/job';
 import { createStagingPath } from '../storage/journalReplacement';
 import { getJournalSummary, type JournalSummary } from '../storage/journalSummary';
 import { withStagedDatabase } from '../storage/stagedJournal';
 import type { Archiver } from './archiver';
 import { normalizePassword } from './backupPassword';
-import { getMissingBytes } from './freeSpace';
+import { extractBackup, type ExtractedBackup, type ExtractionRefusal } from './extractBackup';
 import { InvalidBackupError } from './InvalidBackupError';
-import { loadTables, readJsonFile } from './loadTables';
-import { MANIFEST_PATH, parseManifest, TABLES_DIRECTORY_NAME, type Manifest } from './manifest';
-
-/** An absolute path, a backslash or a `..` segment. */
-const UNSAFE_PATH_PATTERN = /^\/|\\|(^|\/)\.\.(\/|$)/;
+import { loadTables } from './loadTables';
 
 export type RestorePhase = 'extracting' | 'checking' | 'indexing';
 
@@ -39,126 +41,83 @@ export interface PreparedRestore {
 }
 
 export type PrepareRestoreResult =
-  | PreparedRestore
-  | { status: 'insufficient_storage'; missingBytes: number }
-  | {
-      status: 'password_required' | 'wrong_password' | 'unreadable' | 'newer_version' | 'cancelled';
-    };
+  PreparedRestore | ExtractionRefusal | { status: 'unreadable' | 'cancelled' };
 
 interface RestoreJob extends RestoreDependencies, RestoreOptions {
   stagedDirectory: string;
-  /** The archive is extracted here, which puts the media at its final relative path. */
-  contentDirectory: string;
-}
-
-interface ArchiveInventory {
-  isEncrypted: boolean;
-  requiredBytes: number;
-}
-
-async function inspectArchive(job: RestoreJob): Promise<ArchiveInventory> {
-  const entries = await job.archiver.listEntries(job.archiveUri).catch(() => {
-    throw new InvalidBackupError('The file is not a zip archive.');
-  });
-  const manifestEntry = entries.find((entry) => entry.path === MANIFEST_PATH);
-  if (manifestEntry === undefined) throw new InvalidBackupError(`${MANIFEST_PATH} is missing.`);
-
-  let requiredBytes = 0;
-  await visitInSlices(entries, job.signal, ({ path, sizeBytes }) => {
-    if (UNSAFE_PATH_PATTERN.test(path)) throw new InvalidBackupError('An entry path is unsafe.');
-    // The rows exist twice until the chunk files are deleted.
-    requiredBytes += path.startsWith(TABLES_DIRECTORY_NAME) ? 2 * sizeBytes : sizeBytes;
-  });
-  return { isEncrypted: manifestEntry.isEncrypted, requiredBytes };
-}
-
-async function extractEntries(
-  job: RestoreJob,
-  entryPaths: string[],
-  onProgress?: (fraction: number) => void,
-): ReturnType<Archiver['extractArchive']> {
-  const { archiveUri, password, signal, contentDirectory: destinationDirectory } = job;
-  try {
-    const options = { archiveUri, destinationDirectory, password, entryPaths, signal, onProgress };
-    return await job.archiver.extractArchive(options);
-  } catch (error) {
-    // The library reports a full disk and damaged data with the same code.
-    if ((await getMissingBytes(job.fileStore, 0)) > 0) throw error;
-    throw new InvalidBackupError('The archive could not be extracted.');
-  }
+  yieldIfDue: TimeSlicer;
 }
 
 /** Checks that every referenced file was extracted, and deletes those that nothing refers to. */
 async function reconcileMedia(
-  { fileStore, contentDirectory, signal }: RestoreJob,
+  { fileStore, yieldIfDue }: RestoreJob,
+  { manifest, directory }: ExtractedBackup,
   mediaPaths: string[],
-  manifest: Manifest,
 ): Promise<void> {
   const isReferencedByPath = new Map<string, boolean>();
-  const names = await fileStore.listDirectory(`${contentDirectory}/${MEDIA_DIRECTORY_NAME}`);
-  await visitInSlices(names, signal, (name) => {
+  const names = await fileStore.listDirectory(`${directory}/${MEDIA_DIRECTORY_NAME}`);
+  await forEachInBatches(names, yieldIfDue, (name) => {
     isReferencedByPath.set(`${MEDIA_DIRECTORY_NAME}/${name}`, false);
   });
 
   const knownMissingPaths = new Set(manifest.missing_media);
-  await visitInSlices(mediaPaths, signal, (path) => {
+  await forEachInBatches(mediaPaths, yieldIfDue, (path) => {
     if (isReferencedByPath.has(path)) isReferencedByPath.set(path, true);
     else if (!knownMissingPaths.has(path)) throw new InvalidBackupError('A media file is missing.');
   });
 
   for (const [path, isReferenced] of isReferencedByPath) {
-    if (!isReferenced) await fileStore.delete(`${contentDirectory}/${path}`);
+    if (!isReferenced) await fileStore.delete(`${directory}/${path}`);
   }
 }
 
-async function buildStagedJournal(job: RestoreJob, manifest: Manifest): Promise<JournalSummary> {
-  const { fileStore, contentDirectory: directory, signal } = job;
-  const summary = await withStagedDatabase(job.sqlite, job.stagedDirectory, async (db) => {
-    const onProgress = (fraction: number): void =>
-      job.onProgress?.({ phase: 'checking', fraction });
-    const mediaPaths = await loadTables({ db, fileStore, directory, manifest, signal, onProgress });
-    await reconcileMedia(job, mediaPaths, manifest);
+function buildStagedDatabase(job: RestoreJob, backup: ExtractedBackup): Promise<JournalSummary> {
+  const { fileStore, yieldIfDue } = job;
+  const { manifest, directory } = backup;
+  return withStagedDatabase(job.sqlite, job.stagedDirectory, async (db) => {
+    const mediaPaths = await loadTables({
+      db,
+      fileStore,
+      directory,
+      manifest,
+      yieldIfDue,
+      onProgress: (fraction) => job.onProgress?.({ phase: 'checking', fraction }),
+    });
+    await reconcileMedia(job, backup, mediaPaths);
+    await finishInterruptedJobs(db);
+
     job.onProgress?.({ phase: 'indexing', fraction: 0 });
-    await updateSearchIndex(db);
+    await updateSearchIndex(db, job.signal);
     await updateSettings(db, {
       ...manifest.settings,
       last_backup_at: manifest.created_at,
       unsaved_content_since: null,
     });
-    await yieldUnlessCancelled(signal);
+    await yieldIfDue();
     return getJournalSummary(db);
   });
-  await fileStore.delete(`${directory}/${TABLES_DIRECTORY_NAME}`);
-  await fileStore.delete(`${directory}/${MANIFEST_PATH}`);
-  return summary;
 }
 
-async function runRestoreJob(initialJob: RestoreJob): Promise<PrepareRestoreResult> {
-  const { isEncrypted, requiredBytes } = await inspectArchive(initialJob);
-  if (isEncrypted && !initialJob.password) return { status: 'password_required' };
-  const missingBytes = await getMissingBytes(initialJob.fileStore, requiredBytes);
-  if (missingBytes > 0) return { status: 'insufficient_storage', missingBytes };
+async function runRestoreJob(job: RestoreJob): Promise<PrepareRestoreResult> {
+  const { fileStore, stagedDirectory } = job;
+  const destinationDirectory = `${stagedDirectory}/extracted`;
+  const backup = await extractBackup({
+    ...job,
+    destinationDirectory,
+    onProgress: (fraction) => job.onProgress?.({ phase: 'extracting', fraction }),
+  });
+  if (backup.status !== 'extracted') return backup;
+  const summary = await buildStagedDatabase(job, backup);
 
-  const job = { ...initialJob, password: isEncrypted ? initialJob.password : null };
-  if ((await extractEntries(job, [MANIFEST_PATH])) === 'wrong_password') {
-    return { status: 'wrong_password' };
-  }
-  const manifestPath = `${job.contentDirectory}/${MANIFEST_PATH}`;
-  const manifest = parseManifest(await readJsonFile(job.fileStore, manifestPath));
-  if (manifest === 'newer_version') return { status: 'newer_version' };
-
-  // The manifest is listed again because the library rejects a selection that matches nothing.
-  const outcome = await extractEntries(
-    job,
-    [MANIFEST_PATH, TABLES_DIRECTORY_NAME, MEDIA_DIRECTORY_NAME],
-    (fraction) => job.onProgress?.({ phase: 'extracting', fraction }),
+  // A journal without media has no such directory in its backup.
+  const mediaDirectory = `${backup.directory}/${MEDIA_DIRECTORY_NAME}`;
+  await fileStore.createDirectory(mediaDirectory);
+  await fileStore.move(
+    mediaDirectory,
+    `${stagedDirectory}/${CONTENT_DIRECTORY_NAME}/${MEDIA_DIRECTORY_NAME}`,
   );
-  // The password opened the manifest, so this is damage.
-  if (outcome === 'wrong_password') throw new InvalidBackupError('An entry cannot be decrypted.');
-
-  const summary = await buildStagedJournal(job, manifest);
-  const { stagedDirectory } = job;
-  return { status: 'prepared', stagedDirectory, createdAtMs: manifest.created_at, summary };
+  await fileStore.delete(destinationDirectory);
+  return { status: 'prepared', stagedDirectory, createdAtMs: backup.manifest.created_at, summary };
 }
 
 /** Builds and validates the journal of a backup beside the live one, which it never touches. */
@@ -174,7 +133,7 @@ export async function prepareRestore(
       ...options,
       password: normalizePassword(options.password),
       stagedDirectory,
-      contentDirectory: `${stagedDirectory}/${CONTENT_DIRECTORY_NAME}`,
+      yieldIfDue: createTimeSlicer(options.signal),
     });
     return result;
   } catch (error) {

@@ -30,7 +30,8 @@ export const OffsetSchema = v.pipe(
 );
 export const MediaPathSchema = v.pipe(v.string(), v.regex(MEDIA_PATH_PATTERN));
 
-const WaveformLevelsSchema = v.pipe(v.string(), v.parseJson(), v.array(v.number()));
+/** JSON turns the NaN of a failed meter reading into null. */
+const WaveformLevelsSchema = v.pipe(v.string(), v.parseJson(), v.array(v.nullable(v.number())));
 /** Validates the JSON but keeps it as text. */
 export const WaveformSchema = v.pipe(
   v.string(),

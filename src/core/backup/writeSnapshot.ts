@@ -1,7 +1,8 @@
+import { BUSY_TIMEOUT_MS } from '../database/journalDatabase';
 import type { SqliteConnection, SqliteEngine } from '../database/sqliteEngine';
 import type { FileStore } from '../files/fileStore';
 import { DATABASE_PATH } from '../files/paths';
-import { yieldUnlessCancelled } from '../storage/job';
+import type { TimeSlicer } from '../storage/job';
 import { BACKUP_TABLES, listMediaPaths, type BackupRow, type BackupTable } from './backupTables';
 import { getChunkPath, type Manifest } from './manifest';
 
@@ -10,7 +11,7 @@ const NON_POINT_SHARE = 0.2;
 
 interface SnapshotOptions {
   directory: string;
-  signal?: AbortSignal;
+  yieldIfDue: TimeSlicer;
   onProgress: (fraction: number) => void;
 }
 
@@ -60,11 +61,11 @@ async function createProgressEstimator(
  */
 export async function writeSnapshot(
   { sqlite, fileStore }: { sqlite: SqliteEngine; fileStore: FileStore },
-  { directory, signal, onProgress }: SnapshotOptions,
+  { directory, yieldIfDue, onProgress }: SnapshotOptions,
 ): Promise<Snapshot> {
   const connection = await sqlite.open(DATABASE_PATH);
   try {
-    await connection.execute('pragma busy_timeout = 5000');
+    await connection.execute(`pragma busy_timeout = ${BUSY_TIMEOUT_MS}`);
     await connection.execute('begin');
     const settingsResult = await connection.execute('select stop_minutes from settings');
     const [settings] = settingsResult.rows as [Manifest['settings']];
@@ -82,7 +83,7 @@ export async function writeSnapshot(
         counts.row_count += rows.length;
         counts.chunk_count += 1;
         onProgress(estimateProgress(table, rows));
-        await yieldUnlessCancelled(signal);
+        await yieldIfDue();
       }
       snapshot.tables[table.name] = counts;
     }

@@ -13,8 +13,10 @@ export interface JournalDatabase {
   runWhileClosed(operation: () => Promise<void>): Promise<void>;
 }
 
+export const BUSY_TIMEOUT_MS = 5000;
+
 const CONNECTION_PRAGMAS = [
-  'pragma busy_timeout = 5000',
+  `pragma busy_timeout = ${BUSY_TIMEOUT_MS}`,
   'pragma journal_mode = wal',
   'pragma foreign_keys = on',
   // Deleted notes and coordinates are overwritten instead of remaining in free pages.

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { Db } from '../database/database';
 import type { FileStore, FileWriter } from '../files/fileStore';
 import { getDisplayName } from '../places/displayName';
-import { yieldUnlessCancelled, type JobOptions } from '../storage/job';
+import { createTimeSlicer, type JobOptions, type TimeSlicer } from '../storage/job';
 import { createExportDirectoryPath } from '../storage/temporaryExports';
 import type { Clock } from '../time/clock';
 import { addDays, countDaysBetween, getDaySearchWindow, toDay, type DayRange } from '../time/days';
@@ -29,10 +29,11 @@ interface GpxJob extends JobOptions<'writing'> {
   db: Db;
   writer: FileWriter;
   range: DayRange;
+  yieldIfDue: TimeSlicer;
 }
 
 /** Includes a stop that began before the range and continues into it. */
-async function writeWaypoints({ db, writer, range, signal }: GpxJob): Promise<number> {
+async function writeWaypoints({ db, writer, range, yieldIfDue }: GpxJob): Promise<number> {
   const query = db
     .selectFrom('stops')
     .innerJoin('places', 'places.id', 'stops.place_id')
@@ -62,7 +63,7 @@ async function writeWaypoints({ db, writer, range, signal }: GpxJob): Promise<nu
     );
     await writer.write(waypoints.join(''));
     waypointCount += stops.length;
-    await yieldUnlessCancelled(signal);
+    await yieldIfDue();
     const isAfterLast = sql<boolean>`(arrived_at, stops.id) > (${last.arrived_at}, ${last.id})`;
     stops = await query.where(isAfterLast).execute();
   }
@@ -118,7 +119,7 @@ async function writeTrack(job: GpxJob): Promise<Omit<GpxCounts, 'waypointCount'>
       await writer.write((isSegmentOpen ? '' : '    <trkseg>\n') + trackPoints.join(''));
       isSegmentOpen = true;
       pointCount += trackPoints.length;
-      await yieldUnlessCancelled(job.signal);
+      await job.yieldIfDue();
     }
     if (isSegmentOpen) {
       await writer.write('    </trkseg>\n');
@@ -154,7 +155,8 @@ export async function exportGpx(
   const path = `${directory}/journal-${range.fromDay}-to-${range.toDay}.gpx`;
   try {
     const writer = await fileStore.openWriter(path);
-    const counts = await writeDocument({ db, writer, range, ...options });
+    const yieldIfDue = createTimeSlicer(options.signal);
+    const counts = await writeDocument({ db, writer, range, yieldIfDue, ...options });
     if (counts.waypointCount + counts.pointCount === 0) {
       await fileStore.delete(directory);
       return { status: 'empty' };

@@ -6,7 +6,7 @@ import {
   type Coordinate,
 } from '../geo/coordinate';
 import { getReuseRadiusMeters } from '../places/findOrCreatePlace';
-import type { Checkpoint } from './checkpoint';
+import type { TimeSlicer } from '../storage/job';
 
 const CELL_METERS = 200;
 const PLACE_PAGE_SIZE = 500;
@@ -60,7 +60,7 @@ class PlaceIndex {
   }
 }
 
-async function loadPlaceIndex(db: Db, checkpoint: Checkpoint): Promise<PlaceIndex> {
+async function loadPlaceIndex(db: Db, yieldIfDue: TimeSlicer): Promise<PlaceIndex> {
   const index = new PlaceIndex();
   for (let afterId: string | undefined = ''; afterId !== undefined;) {
     const rows = await db
@@ -79,7 +79,7 @@ async function loadPlaceIndex(db: Db, checkpoint: Checkpoint): Promise<PlaceInde
       });
     }
     afterId = rows.at(-1)?.id;
-    await checkpoint();
+    await yieldIfDue();
   }
   return index;
 }
@@ -88,9 +88,9 @@ async function loadPlaceIndex(db: Db, checkpoint: Checkpoint): Promise<PlaceInde
 export async function countLookups(
   db: Db,
   stops: readonly { coordinate: Coordinate; name?: string | null }[],
-  checkpoint: Checkpoint,
+  yieldIfDue: TimeSlicer,
 ): Promise<number> {
-  const index = await loadPlaceIndex(db, checkpoint);
+  const index = await loadPlaceIndex(db, yieldIfDue);
   const lookedUpPlaces = new Set<KnownPlace>();
   for (const { coordinate, name = null } of stops) {
     let place = index.findReusable(coordinate, name);
@@ -100,7 +100,7 @@ export async function countLookups(
       index.add(place);
     }
     if (place.needsLookup) lookedUpPlaces.add(place);
-    await checkpoint();
+    await yieldIfDue();
   }
   return lookedUpPlaces.size;
 }

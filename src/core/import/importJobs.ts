@@ -1,8 +1,8 @@
 import type { Selectable } from 'kysely';
 import type { Db } from '../database/database';
 import type { ImportJobState, ImportJobTable } from '../database/tables/imports';
+import { createTimeSlicer, JobCancelledError } from '../storage/job';
 import type { DayRange } from '../time/days';
-import { createCheckpoint, ImportCancelledError } from './checkpoint';
 
 const STOP_PAGE_SIZE = 500;
 
@@ -40,9 +40,29 @@ export async function createImportJob(db: Db, job: NewImportJob): Promise<number
 export async function updateImportJob(
   db: Db,
   jobId: number,
-  changes: { state?: ImportJobState; photos_found?: number },
+  changes: { state: ImportJobState },
 ): Promise<void> {
   await db.updateTable('import_jobs').set(changes).where('id', '=', jobId).execute();
+}
+
+/**
+ * Runs one batch of a job, or rejects unless the job is in `state`. A restore or Delete all data
+ * can replace the journal between two batches, and `jobId` then names another job or none.
+ */
+export function runJobTransaction<Result>(
+  db: Db,
+  { jobId, state }: { jobId: number; state: 'importing' | 'undoing' },
+  operation: (trx: Db) => Promise<Result>,
+): Promise<Result> {
+  return db.transaction().execute(async (trx) => {
+    await trx
+      .selectFrom('import_jobs')
+      .select('id')
+      .where('id', '=', jobId)
+      .where('state', '=', state)
+      .executeTakeFirstOrThrow(() => new Error(`Job ${jobId} is not in state '${state}'.`));
+    return operation(trx);
+  });
 }
 
 /** Call it in the transaction that inserts the rows, so that the counts survive a kill. */
@@ -87,7 +107,7 @@ export function listImportJobs(db: Db): Promise<ImportJob[]> {
 }
 
 async function releaseDeferredLookups(db: Db, jobId: number): Promise<void> {
-  const checkpoint = createCheckpoint();
+  const yieldIfDue = createTimeSlicer();
   for (let offset = 0; ; offset += STOP_PAGE_SIZE) {
     const stops = await db
       .selectFrom('stops')
@@ -97,17 +117,16 @@ async function releaseDeferredLookups(db: Db, jobId: number): Promise<void> {
       .offset(offset)
       .execute();
     if (stops.length === 0) return;
-    await db
-      .updateTable('places')
-      .set({ is_lookup_deferred: 0 })
-      .where(
-        'id',
-        'in',
-        stops.map((stop) => stop.place_id),
-      )
-      .where('is_lookup_deferred', '=', 1)
-      .execute();
-    await checkpoint();
+    const placeIds = stops.map((stop) => stop.place_id);
+    await runJobTransaction(db, { jobId, state: 'importing' }, (trx) =>
+      trx
+        .updateTable('places')
+        .set({ is_lookup_deferred: 0 })
+        .where('id', 'in', placeIds)
+        .where('is_lookup_deferred', '=', 1)
+        .execute(),
+    );
+    await yieldIfDue();
   }
 }
 
@@ -122,7 +141,7 @@ interface ImportJobRun {
 /**
  * Takes a job through 'importing' to its final state. Lookups start only after the last row,
  * because lookups that kept pace with the import would reach the backend in timeline order.
- * Rejects only when the job's own row cannot be written or read.
+ * Rejects only when the job's own row cannot be written, as after the journal was replaced.
  */
 export async function runImportJob(db: Db, run: ImportJobRun): Promise<ImportResult> {
   const { jobId } = run;
@@ -132,12 +151,13 @@ export async function runImportJob(db: Db, run: ImportJobRun): Promise<ImportRes
     await run.insertRows();
     if (!run.isLookupDeferred) await releaseDeferredLookups(db, jobId);
   } catch (error) {
-    state = error instanceof ImportCancelledError ? 'cancelled' : 'failed';
+    state = error instanceof JobCancelledError ? 'cancelled' : 'failed';
   }
   const job = await db
     .updateTable('import_jobs')
     .set({ state })
     .where('id', '=', jobId)
+    .where('state', '=', 'importing')
     .returningAll()
     .executeTakeFirstOrThrow();
   return { jobId, state, ...getImportCounts(job) };

@@ -7,6 +7,8 @@ import { MINUTE_MS } from '../time/durations';
 /** Two sources place the same visit within this distance. */
 const SAME_VISIT_RADIUS_METERS = 200;
 const MIN_SHORTENED_STOP_MS = 3 * MINUTE_MS;
+/** Two sources can disagree by less than this about the ends of one visit. */
+const MIN_REMAINDER_MS = 30 * MINUTE_MS;
 
 /** A stop to import. `endMs` equals `startMs` for a single photo or a waypoint. */
 export interface StopCandidate extends TimeInterval {
@@ -82,24 +84,34 @@ function findLongestGap(span: TimeInterval, overlaps: readonly TimeInterval[]): 
   return longestGap;
 }
 
+function getDurationMs({ startMs, endMs }: TimeInterval): number {
+  return endMs - startMs;
+}
+
+/** An imported stop can be a small part of the visit, as one that was made from a photo is. */
+function isFragment(nearbyStop: OccupiedInterval, remainder: TimeInterval): boolean {
+  return (
+    nearbyStop.stop?.importJobId !== null &&
+    getDurationMs(remainder) > Math.max(MIN_REMAINDER_MS, getDurationMs(nearbyStop))
+  );
+}
+
 /**
- * Decides where a candidate can go. One that overlaps stops elsewhere is shortened to its longest
- * free part. That part makes it a duplicate in the next import, so importing twice adds nothing.
+ * Decides where a candidate can go. One that overlaps other stops is shortened to its longest free
+ * part. That part makes it a duplicate in the next import, so importing twice adds nothing.
  */
 export function fitStop(candidate: StopCandidate, occupied: readonly OccupiedInterval[]): StopFit {
   const { startMs, endMs, coordinate } = candidate;
   const overlaps = occupied.filter((interval) => isOverlapping(candidate, interval));
   if (overlaps.length === 0) return { kind: 'free', interval: { startMs, endMs } };
 
-  for (const { stop } of overlaps) {
-    if (
-      stop !== null &&
-      getDistanceMeters(stop.coordinate, coordinate) <= SAME_VISIT_RADIUS_METERS
-    ) {
-      return { kind: 'duplicate', stopId: stop.id };
-    }
+  const remainder = findLongestGap(candidate, overlaps);
+  for (const overlap of overlaps) {
+    const { stop } = overlap;
+    const isNearby =
+      stop !== null && getDistanceMeters(stop.coordinate, coordinate) <= SAME_VISIT_RADIUS_METERS;
+    if (isNearby && !isFragment(overlap, remainder)) return { kind: 'duplicate', stopId: stop.id };
   }
-  const interval = findLongestGap(candidate, overlaps);
-  const isLongEnough = interval.endMs - interval.startMs >= MIN_SHORTENED_STOP_MS;
-  return isLongEnough ? { kind: 'free', interval } : { kind: 'occupied' };
+  const isLongEnough = getDurationMs(remainder) >= MIN_SHORTENED_STOP_MS;
+  return isLongEnough ? { kind: 'free', interval: remainder } : { kind: 'occupied' };
 }

@@ -1,8 +1,9 @@
 import { sql } from 'kysely';
 import type { Db } from '../database/database';
+import { truncateWal } from '../database/truncateWal';
+import { createTimeSlicer, type TimeSlicer } from '../storage/job';
 import { getDaySearchWindow } from '../time/days';
-import { createCheckpoint, type Checkpoint } from './checkpoint';
-import { updateImportJob, type ImportJob } from './importJobs';
+import { runJobTransaction, updateImportJob, type ImportJob } from './importJobs';
 
 const ROW_BATCH_SIZE = 100;
 const POINT_BATCH_SIZE = 2000;
@@ -51,7 +52,7 @@ async function undoStops(trx: Db, stopIds: string[]): Promise<void> {
 }
 
 /** Points have no index on the job, so this pages through the job's days by time. */
-async function deletePoints(db: Db, job: ImportJob, checkpoint: Checkpoint): Promise<void> {
+async function deletePoints(db: Db, job: ImportJob, yieldIfDue: TimeSlicer): Promise<void> {
   if (job.points_created === 0 || job.from_date === null || job.to_date === null) return;
   const { endMs } = getDaySearchWindow(job.to_date);
   let afterMs = getDaySearchWindow(job.from_date).startMs - 1;
@@ -65,14 +66,16 @@ async function deletePoints(db: Db, job: ImportJob, checkpoint: Checkpoint): Pro
       .offset(POINT_BATCH_SIZE)
       .executeTakeFirst();
     const throughMs = lastPoint?.recorded_at ?? endMs;
-    await db
-      .deleteFrom('points')
-      .where('recorded_at', '>', afterMs)
-      .where('recorded_at', '<=', throughMs)
-      .where('import_job_id', '=', job.id)
-      .execute();
+    await runJobTransaction(db, { jobId: job.id, state: 'undoing' }, (trx) =>
+      trx
+        .deleteFrom('points')
+        .where('recorded_at', '>', afterMs)
+        .where('recorded_at', '<=', throughMs)
+        .where('import_job_id', '=', job.id)
+        .execute(),
+    );
     afterMs = throughMs;
-    await checkpoint();
+    await yieldIfDue();
   }
 }
 
@@ -88,7 +91,7 @@ export async function undoImport(db: Db, jobId: number): Promise<void> {
     .executeTakeFirst();
   if (job === undefined) return;
   await updateImportJob(db, jobId, { state: 'undoing' });
-  const checkpoint = createCheckpoint();
+  const yieldIfDue = createTimeSlicer();
 
   async function undoInBatches(
     table: 'entries' | 'stops',
@@ -96,17 +99,22 @@ export async function undoImport(db: Db, jobId: number): Promise<void> {
   ): Promise<void> {
     let rowCount: number;
     do {
-      rowCount = await db.transaction().execute(async (trx) => {
+      rowCount = await runJobTransaction(db, { jobId, state: 'undoing' }, async (trx) => {
         const rowIds = await listRowIds(trx, table, jobId);
         await undoRows(trx, rowIds);
         return rowIds.length;
       });
-      await checkpoint();
+      await yieldIfDue();
     } while (rowCount === ROW_BATCH_SIZE);
   }
 
   await undoInBatches('entries', undoEntries);
   await undoInBatches('stops', undoStops);
-  await deletePoints(db, job, checkpoint);
-  await db.deleteFrom('import_jobs').where('id', '=', jobId).execute();
+  await deletePoints(db, job, yieldIfDue);
+  await db
+    .deleteFrom('import_jobs')
+    .where('id', '=', jobId)
+    .where('state', '=', 'undoing')
+    .execute();
+  await truncateWal(db);
 }

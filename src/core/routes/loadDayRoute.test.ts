@@ -18,7 +18,7 @@ beforeEach(() => {
   db = createTestJournal().db;
 });
 
-function at(northMeters: number, eastMeters = 0): Coordinate {
+function getCoordinate(northMeters: number, eastMeters = 0): Coordinate {
   return offsetCoordinate(COORDINATE_A, { northMeters, eastMeters });
 }
 
@@ -49,9 +49,9 @@ test('an empty day has no stops, lines or position', async () => {
 });
 
 test('a leg follows the recorded points between two stops', async () => {
-  const from = await insertStop(0, 60, at(0));
-  await insertPoint(65, at(300));
-  const to = await insertStop(70, 90, at(300, 400));
+  const from = await insertStop(0, 60, getCoordinate(0));
+  await insertPoint(65, getCoordinate(300));
+  const to = await insertStop(70, 90, getCoordinate(300, 400));
 
   expect((await loadDayRoute(db, TEST_DAY)).legs).toEqual([
     {
@@ -63,74 +63,112 @@ test('a leg follows the recorded points between two stops', async () => {
   ]);
 });
 
+describe('with imported points', () => {
+  function insertImportedPoint(minute: number, { latitude, longitude }: Coordinate) {
+    const recordedAtMs = START_MS + minute * MINUTE_MS;
+    return insertPointRow(db, {
+      recorded_at: recordedAtMs,
+      lat: latitude,
+      lon: longitude,
+      source: 'import',
+    });
+  }
+
+  test('a journey that was also recorded keeps its length', async () => {
+    for (let minute = 0; minute <= 10; minute++)
+      await insertPoint(minute, getCoordinate(minute * 100));
+    for (let minute = 0.5; minute < 10; minute++)
+      await insertImportedPoint(minute, getCoordinate(minute * 100 - 110));
+
+    expect((await loadDayRoute(db, TEST_DAY)).distanceMeters).toBeCloseTo(1000, 0);
+  });
+
+  test('a gap in the recording is filled', async () => {
+    await insertPoint(0, getCoordinate(0));
+    await insertImportedPoint(6, getCoordinate(300));
+    await insertPoint(12, getCoordinate(300, 400));
+
+    expect((await loadDayRoute(db, TEST_DAY)).distanceMeters).toBeCloseTo(700, 0);
+  });
+
+  test('a short journey between two stops is drawn', async () => {
+    await insertStop(0, 60, getCoordinate(0));
+    await insertImportedPoint(62, getCoordinate(300));
+    await insertStop(65, 90, getCoordinate(300, 400));
+
+    expect((await loadDayRoute(db, TEST_DAY)).distanceMeters).toBeCloseTo(700, 0);
+  });
+});
+
 test('jitter during a stop adds no distance', async () => {
-  await insertStop(0, 60, at(0));
-  for (let minute = 0; minute <= 60; minute++) await insertPoint(minute, at(minute % 2 ? 40 : -40));
+  await insertStop(0, 60, getCoordinate(0));
+  for (let minute = 0; minute <= 60; minute++)
+    await insertPoint(minute, getCoordinate(minute % 2 ? 40 : -40));
 
   expect((await loadDayRoute(db, TEST_DAY)).distanceMeters).toBe(0);
 });
 
 test('jitter during the open stop adds no distance', async () => {
   await insertStopRow(db, { arrivedAtMs: START_MS, departedAtMs: null });
-  await insertPoint(5, at(40));
-  await insertPoint(6, at(-40));
+  await insertPoint(5, getCoordinate(40));
+  await insertPoint(6, getCoordinate(-40));
 
   expect((await loadDayRoute(db, TEST_DAY)).distanceMeters).toBe(0);
 });
 
 test('movement within the accuracy of the points adds no distance', async () => {
-  await insertPoint(0, at(0), 65);
-  await insertPoint(1, at(50), 65);
+  await insertPoint(0, getCoordinate(0), 65);
+  await insertPoint(1, getCoordinate(50), 65);
 
   expect((await loadDayRoute(db, TEST_DAY)).distanceMeters).toBe(0);
 });
 
 test('a point that is accurate only to kilometres is not drawn', async () => {
-  await insertPoint(0, at(0));
-  await insertPoint(5, at(5000), 3000);
+  await insertPoint(0, getCoordinate(0));
+  await insertPoint(5, getCoordinate(5000), 3000);
 
   expect((await loadDayRoute(db, TEST_DAY)).lines).toEqual([]);
 });
 
 test('a point 15 km away for 10 seconds leaves no spike', async () => {
-  await insertPoint(0, at(0));
-  await insertPoint(5, at(400));
-  await insertPoint(5 + 1 / 6, at(400, 15_000));
-  await insertPoint(5 + 2 / 6, at(420));
+  await insertPoint(0, getCoordinate(0));
+  await insertPoint(5, getCoordinate(400));
+  await insertPoint(5 + 1 / 6, getCoordinate(400, 15_000));
+  await insertPoint(5 + 2 / 6, getCoordinate(420));
 
   expect((await loadDayRoute(db, TEST_DAY)).distanceMeters).toBeCloseTo(420, 0);
 });
 
 test('two outliers in a row leave no spike', async () => {
-  await insertPoint(0, at(0));
-  await insertPoint(0.25, at(0, 2000));
-  await insertPoint(0.5, at(30, 2000));
-  await insertPoint(0.75, at(60));
+  await insertPoint(0, getCoordinate(0));
+  await insertPoint(0.25, getCoordinate(0, 2000));
+  await insertPoint(0.5, getCoordinate(30, 2000));
+  await insertPoint(0.75, getCoordinate(60));
 
   expect((await loadDayRoute(db, TEST_DAY)).distanceMeters).toBeCloseTo(60, 0);
 });
 
 test('an outlier at the end of the day leaves no spike', async () => {
-  await insertPoint(0, at(0));
-  await insertPoint(5, at(400));
-  await insertPoint(5.2, at(15_000));
+  await insertPoint(0, getCoordinate(0));
+  await insertPoint(5, getCoordinate(400));
+  await insertPoint(5.2, getCoordinate(15_000));
 
   expect((await loadDayRoute(db, TEST_DAY)).distanceMeters).toBeCloseTo(400, 0);
 });
 
 test('a walk there and back is not a spike', async () => {
-  await insertPoint(0, at(0));
-  await insertPoint(6, at(500));
-  await insertPoint(12, at(0));
+  await insertPoint(0, getCoordinate(0));
+  await insertPoint(6, getCoordinate(500));
+  await insertPoint(12, getCoordinate(0));
 
   expect((await loadDayRoute(db, TEST_DAY)).distanceMeters).toBeCloseTo(1000, 0);
 });
 
 test('a long gap between points is a dashed line', async () => {
-  await insertPoint(0, at(0));
-  await insertPoint(2, at(200));
-  await insertPoint(30, at(5000));
-  await insertPoint(32, at(5200));
+  await insertPoint(0, getCoordinate(0));
+  await insertPoint(2, getCoordinate(200));
+  await insertPoint(30, getCoordinate(5000));
+  await insertPoint(32, getCoordinate(5200));
 
   const { lines } = await loadDayRoute(db, TEST_DAY);
 
@@ -182,7 +220,7 @@ test('the points of a day are not part of the day before', async () => {
 describe('a drive of 12,000 points with one corner', () => {
   beforeEach(async () => {
     const rows = Array.from({ length: 12_000 }, (_, index) => {
-      const { latitude, longitude } = at(
+      const { latitude, longitude } = getCoordinate(
         Math.min(index, 6000) * 10,
         Math.max(0, index - 6000) * 10,
       );

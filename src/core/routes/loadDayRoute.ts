@@ -8,6 +8,7 @@ import { getDaySearchWindow } from '../time/days';
 import { SECOND_MS } from '../time/durations';
 import { cleanTrack } from './cleanTrack';
 import { measureTrack, type RouteLine } from './measureTrack';
+import { preferRecordedPoints } from './preferRecordedPoints';
 import type { TrackPoint } from './trackPoint';
 
 export interface RouteLeg {
@@ -47,7 +48,7 @@ async function listTracks(db: Db, day: string, stops: Stop[]): Promise<TrackPoin
   // With min(), SQLite takes the other columns from the row that has the minimum.
   const { rows } = await sql<TrackPoint & { trackIndex: number }>`
     select intervals.key as trackIndex, recorded_at as timeMs, lat as latitude, lon as longitude,
-      min(coalesce(accuracy_m, 0)) as accuracyMeters
+      source = 'import' as isImported, min(coalesce(accuracy_m, 0)) as accuracyMeters
     from json_each(${JSON.stringify(intervals)}) as intervals cross join points
     where recorded_at > intervals.value ->> 0 and recorded_at < intervals.value ->> 1
       and day = ${day} and coalesce(accuracy_m, 0) <= ${MAX_ACCURACY_METERS}
@@ -68,7 +69,7 @@ async function listTracks(db: Db, day: string, stops: Stop[]): Promise<TrackPoin
 /** Loads the stops of `day` and the travel around them, in two statements. */
 export async function loadDayRoute(db: Db, day: string): Promise<DayRoute> {
   const stops = await listStopsByDay(db, day);
-  const tracks = (await listTracks(db, day, stops)).map(cleanTrack);
+  const tracks = (await listTracks(db, day, stops)).map(preferRecordedPoints).map(cleanTrack);
   const measurements = tracks.map(measureTrack);
 
   const legs = stops.flatMap((from, index): RouteLeg[] => {

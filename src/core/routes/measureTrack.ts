@@ -15,7 +15,7 @@ export interface TrackMeasurement {
   movingDurationMs: number;
 }
 
-const MIN_GAP_MS = 10 * MINUTE_MS;
+export const MIN_GAP_MS = 10 * MINUTE_MS;
 const MIN_GAP_METERS = 200;
 /** In metres per second. A long step that is slower was mostly spent standing still. */
 const MIN_MOVING_SPEED = 0.5;

@@ -125,11 +125,12 @@ async function findNextBatch(db: Db): Promise<((trx: Db) => Promise<void>) | nul
 
 /**
  * Indexes every queued row, one short transaction at a time, so `db` must not be a transaction.
- * Concurrent calls are safe. With an empty queue it runs one read and no write.
+ * Concurrent calls are safe. With an empty queue it runs one read and no write. After an abort
+ * of `signal` it resolves, and the remaining rows stay queued.
  */
-export async function updateSearchIndex(db: Db): Promise<void> {
+export async function updateSearchIndex(db: Db, signal?: AbortSignal): Promise<void> {
   let indexBatch = await findNextBatch(db);
-  while (indexBatch !== null) {
+  while (indexBatch !== null && !signal?.aborted) {
     await db.transaction().execute(indexBatch);
     indexBatch = await findNextBatch(db);
     if (indexBatch !== null) await yieldToEventLoop();

@@ -12,22 +12,38 @@ export interface JobProgress<Phase extends string> {
   fraction: number;
 }
 
-/** Ends a slice of work: lets other events run, then rejects if the job was cancelled. */
-export async function yieldUnlessCancelled(signal: AbortSignal | undefined): Promise<void> {
-  await yieldToEventLoop();
-  if (signal?.aborted) throw new Error('The job was cancelled through its signal.');
+export class JobCancelledError extends Error {
+  constructor() {
+    super('The signal of the job was aborted.');
+  }
 }
 
-const SLICE_ITEM_COUNT = 5000;
+/** Awaited between units of work. Rejects with `JobCancelledError` after an abort. */
+export type TimeSlicer = () => Promise<void>;
 
-/** Calls `visit` for each item, in slices short enough for a list of every media file. */
-export async function visitInSlices<Item>(
+const TIME_SLICE_MS = 20;
+const BATCH_ITEM_COUNT = 5000;
+
+/** The slicer yields to the event loop once per time slice, because a timer costs a frame. */
+export function createTimeSlicer(signal?: AbortSignal): TimeSlicer {
+  let sliceStartMs = performance.now();
+  return async () => {
+    if (performance.now() - sliceStartMs >= TIME_SLICE_MS) {
+      await yieldToEventLoop();
+      sliceStartMs = performance.now();
+    }
+    if (signal?.aborted) throw new JobCancelledError();
+  };
+}
+
+/** For lists of every media file, where an `await` per item would cost more than `handleItem`. */
+export async function forEachInBatches<Item>(
   items: readonly Item[],
-  signal: AbortSignal | undefined,
-  visit: (item: Item) => void,
+  yieldIfDue: TimeSlicer,
+  handleItem: (item: Item) => void,
 ): Promise<void> {
-  for (let start = 0; start < items.length; start += SLICE_ITEM_COUNT) {
-    items.slice(start, start + SLICE_ITEM_COUNT).forEach(visit);
-    await yieldUnlessCancelled(signal);
+  for (let start = 0; start < items.length; start += BATCH_ITEM_COUNT) {
+    items.slice(start, start + BATCH_ITEM_COUNT).forEach(handleItem);
+    await yieldIfDue();
   }
 }

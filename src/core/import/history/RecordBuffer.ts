@@ -2,6 +2,7 @@ import { isValidCoordinate } from '../../geo/coordinate';
 import { DAY_MS } from '../../time/durations';
 import {
   FileRefusedError,
+  MAX_STORED_ACCURACY_METERS,
   MAX_VISITS_PER_FILE,
   STATED_VISIT_RADIUS_METERS,
   VISIT_RANKS,
@@ -14,7 +15,6 @@ import { E7_SCALE } from './parsers/values';
 import type { PointRow } from './StagingDatabase';
 
 const EARLIEST_TIME_MS = Date.UTC(1990, 0, 1);
-const MAX_STORED_ACCURACY_METERS = 1_000_000;
 
 /** Validates and counts the records of one file, and holds them until they are staged. */
 export class RecordBuffer implements RecordSink {
@@ -40,7 +40,6 @@ export class RecordBuffer implements RecordSink {
       return;
     }
     const hasAccuracy = accuracyMeters !== null && accuracyMeters >= 0;
-    this.pointCount += 1;
     this.points.push([
       Math.floor(epochMs),
       Math.round(coordinate.latitude * E7_SCALE),
@@ -48,7 +47,9 @@ export class RecordBuffer implements RecordSink {
       hasAccuracy ? Math.ceil(Math.min(accuracyMeters, MAX_STORED_ACCURACY_METERS)) : null,
       deviceTag,
       this.fileIndex,
+      this.pointCount,
     ]);
+    this.pointCount += 1;
   }
 
   addVisit(visit: RawVisit): void {

@@ -3,10 +3,12 @@ import type { SqliteConnection, SqliteEngine } from '../../database/sqliteEngine
 import type { FileStore } from '../../files/fileStore';
 import type { TimeInterval } from '../../time/days';
 import { STAGING_DIRECTORY } from '../stagingDirectory';
-import { VISIT_RANKS, type HistoryVisit } from './historyFile';
+import { MAX_STORED_ACCURACY_METERS, VISIT_RANKS, type HistoryVisit } from './historyFile';
 
 const POINT_PAGE_SIZE = 1000;
 const VISIT_PAGE_SIZE = 500;
+const POINT_ROW_SQL =
+  'json_array(time, lat_e7, lon_e7, accuracy, device_tag, file_index, record_index)';
 
 /** A tuple, because millions of these cross to SQLite and back as JSON. */
 export type PointRow = [
@@ -16,6 +18,8 @@ export type PointRow = [
   accuracyMeters: number | null,
   deviceTag: number | null,
   fileIndex: number,
+  /** Counts the valid points of the file. */
+  recordIndex: number,
 ];
 
 export interface StagingDependencies {
@@ -29,7 +33,7 @@ const SETUP_STATEMENTS = [
   'pragma cache_size = -16000',
   `create table points (
     time integer, lat_e7 integer, lon_e7 integer, accuracy integer, device_tag, file_index integer,
-    primary key (time, lat_e7, lon_e7)
+    record_index integer, primary key (time, lat_e7, lon_e7)
   ) without rowid`,
   `create table visits (
     id integer primary key,
@@ -85,7 +89,8 @@ export class StagingDatabase {
   async insertPoints(points: readonly PointRow[]): Promise<number> {
     const { changeCount } = await this.connection.execute(
       `insert or ignore into points
-       select value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5
+       select value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5,
+         value ->> 6
        from jsonb_each(?)`,
       [JSON.stringify(points)],
     );
@@ -107,20 +112,27 @@ export class StagingDatabase {
     ]);
   }
 
-  /** Returns the next points in time order. `after` is the last point of the previous page. */
-  async listPoints(fromMs: number, after: PointRow | undefined): Promise<PointRow[]> {
-    const { json } = await this.selectOne<{ json: string }>(
-      `select json_group_array(json_array(time, lat_e7, lon_e7, accuracy, device_tag, file_index))
-         as json
-       from (select * from points where (time, lat_e7, lon_e7) > (?, ?, ?)
-         order by time, lat_e7, lon_e7 limit ${POINT_PAGE_SIZE})`,
-      after?.slice(0, 3) ?? [fromMs, Number.MIN_SAFE_INTEGER, 0],
-    );
-    return JSON.parse(json) as PointRow[];
+  /** Yields pages of the points from `fromMs` on, by time and then in file order. */
+  async *readPoints(fromMs: number): AsyncGenerator<PointRow[]> {
+    let cursor = [fromMs, -1, -1];
+    for (;;) {
+      const { json } = await this.selectOne<{ json: string }>(
+        `select json_group_array(${POINT_ROW_SQL}) as json
+         from (select * from points where (time, file_index, record_index) > (?, ?, ?)
+           order by time, file_index, record_index limit ${POINT_PAGE_SIZE})`,
+        cursor,
+      );
+      const points = JSON.parse(json) as PointRow[];
+      const lastPoint = points.at(-1);
+      if (lastPoint === undefined) return;
+      yield points;
+      const [epochMs, , , , , fileIndex, recordIndex] = lastPoint;
+      cursor = [epochMs, fileIndex, recordIndex];
+    }
   }
 
-  /** Passes all visits to `handlePage` by start, then end, then file order. */
-  async readVisits(handlePage: (visits: HistoryVisit[]) => Promise<void>): Promise<void> {
+  /** Yields pages of all visits, by start, then end, then file order. */
+  async *readVisits(): AsyncGenerator<HistoryVisit[]> {
     let cursor = [0, 0, 0];
     for (;;) {
       const result = await this.connection.execute(
@@ -129,9 +141,9 @@ export class StagingDatabase {
         cursor,
       );
       const rows = result.rows as { id: number; start_ms: number; end_ms: number; json: string }[];
-      const lastRow = rows[rows.length - 1];
+      const lastRow = rows.at(-1);
       if (lastRow === undefined) return;
-      await handlePage(rows.map((row) => JSON.parse(row.json) as HistoryVisit));
+      yield rows.map((row) => JSON.parse(row.json) as HistoryVisit);
       cursor = [lastRow.start_ms, lastRow.end_ms, lastRow.id];
     }
   }
@@ -141,7 +153,7 @@ export class StagingDatabase {
     const points: PointRow[] = [];
     for (const direction of ['asc', 'desc']) {
       const { rows } = await this.connection.execute(
-        `select json_array(time, lat_e7, lon_e7, accuracy, device_tag, file_index) as json
+        `select ${POINT_ROW_SQL} as json
          from points where time >= ? order by time ${direction} limit 1`,
         [fromMs],
       );
@@ -156,14 +168,22 @@ export class StagingDatabase {
     return (await this.selectOne<{ count: number }>(sql, [fromMs])).count;
   }
 
-  /** `interval` must contain a point with a device tag. */
-  async findMostFrequentDeviceTag({ startMs, endMs }: TimeInterval): Promise<number> {
-    const row = await this.selectOne<{ device_tag: number }>(
+  /** Returns the device tags of the points in `interval`, the most frequent first. */
+  async listDeviceTags({ startMs, endMs }: TimeInterval): Promise<number[]> {
+    const { rows } = await this.connection.execute(
       `select device_tag from points where time >= ? and time < ? and device_tag is not null
-       group by device_tag order by count(*) desc, device_tag limit 1`,
+       group by device_tag order by count(*) desc, device_tag`,
       [startMs, endMs],
     );
-    return row.device_tag;
+    return (rows as { device_tag: number }[]).map((row) => row.device_tag);
+  }
+
+  /** Gives the points of a device the worst accuracy, so that Routes does not draw them. */
+  async markDeviceInaccurate(deviceTag: number, { startMs, endMs }: TimeInterval): Promise<void> {
+    await this.connection.execute(
+      'update points set accuracy = ? where time >= ? and time < ? and device_tag = ?',
+      [MAX_STORED_ACCURACY_METERS, startMs, endMs, deviceTag],
+    );
   }
 
   private async selectOne<Row>(sql: string, parameters: readonly unknown[]): Promise<Row> {

@@ -1,6 +1,7 @@
 import { createImportDetector } from '../../detection/importDetector';
 import type { ClosedStop } from '../../detection/observation';
 import { MAX_ACCURACY_METERS } from '../../detection/thresholds';
+import type { TimeInterval } from '../../time/days';
 import { DAY_MS } from '../../time/durations';
 import { VISIT_RANKS, type HistoryVisit } from './historyFile';
 import { E7_SCALE } from './parsers/values';
@@ -17,6 +18,16 @@ function toVisit(stop: ClosedStop): HistoryVisit {
     timeZone: null,
     utcOffsetMinutes: null,
   };
+}
+
+/** Returns the tag of the device with the most points in `day`, and marks the others inaccurate. */
+async function selectMainDevice(
+  staging: StagingDatabase,
+  day: TimeInterval,
+): Promise<number | null> {
+  const [mainDeviceTag = null, ...otherDeviceTags] = await staging.listDeviceTags(day);
+  for (const deviceTag of otherDeviceTags) await staging.markDeviceInaccurate(deviceTag, day);
+  return mainDeviceTag;
 }
 
 interface DetectionOptions {
@@ -38,8 +49,7 @@ export async function detectVisits(
   let dayEndMs = 0;
   let dayDeviceTag: number | null = null;
 
-  let page = await staging.listPoints(0, undefined);
-  for (; page.length > 0; page = await staging.listPoints(0, page[page.length - 1])) {
+  for await (const page of staging.readPoints(0)) {
     const stops: ClosedStop[] = [];
     for (const point of page) {
       const [recordedAtMs, latitudeE7, longitudeE7, accuracyMeters, deviceTag, fileIndex] = point;
@@ -48,7 +58,7 @@ export async function detectVisits(
       if (deviceTag !== null && recordedAtMs >= dayEndMs) {
         const startMs = recordedAtMs - (recordedAtMs % DAY_MS);
         dayEndMs = startMs + DAY_MS;
-        dayDeviceTag = await staging.findMostFrequentDeviceTag({ startMs, endMs: dayEndMs });
+        dayDeviceTag = await selectMainDevice(staging, { startMs, endMs: dayEndMs });
       }
       if (deviceTag !== null && deviceTag !== dayDeviceTag) continue;
 

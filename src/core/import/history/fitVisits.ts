@@ -22,7 +22,7 @@ export function* batchVisits(visits: readonly HistoryVisit[]): Generator<History
 }
 
 /**
- * Returns the visits of `batch` that the journal has room for, shortened where necessary. The
+ * Returns the visits of `batch` that overlap no stop of the journal, shortened where necessary. The
  * stops of `ignoredJobId` came from the same timeline, so they are not checked again.
  */
 export async function fitVisits(

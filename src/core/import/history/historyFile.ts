@@ -9,6 +9,7 @@ export const MAX_NESTING_DEPTH = 64;
 export const MAX_RECORD_CHARACTERS = 4_000_000;
 /** Stops are held in memory between the preview and the import. Ten years have about 30,000. */
 export const MAX_VISITS_PER_FILE = 250_000;
+export const MAX_STORED_ACCURACY_METERS = 1_000_000;
 
 export type RefusalCause =
   | 'unknown_format'

@@ -23,9 +23,10 @@ import {
 import { createTestJournal, TEST_NOW_MS } from '../../../../test/support/testJournal';
 import type { Db } from '../../database/database';
 import { offsetCoordinate, type Coordinate } from '../../geo/coordinate';
+import { loadDayRoute } from '../../routes/loadDayRoute';
 import { deleteStop } from '../../stops/deleteStop';
+import { JobCancelledError } from '../../storage/job';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../time/durations';
-import { ImportCancelledError } from '../checkpoint';
 import { STAGING_DIRECTORY } from '../stagingDirectory';
 import { scanHistoryFiles } from './scanHistoryFiles';
 
@@ -122,6 +123,24 @@ describe('existing stops', () => {
     ]);
   });
 
+  test('a visit around a much shorter imported stop gets its longest free part, once', async () => {
+    const journal = await createPlusJournal();
+    await insertStopRow(journal.db, {
+      arrivedAtMs: toMs(11),
+      departedAtMs: toMs(11),
+      import_job_id: 99,
+    });
+    const text = createSemanticFile([createVisit(9, 17)]);
+
+    await importFiles(journal, [text]);
+    await importFiles(journal, [text]);
+
+    expect(await listStopHours(journal.db)).toEqual([
+      [11, 11],
+      [11, 17],
+    ]);
+  });
+
   test('nothing is imported after the arrival of the open stop', async () => {
     const journal = await createPlusJournal();
     await insertStopRow(journal.db, { arrivedAtMs: toMs(10), departedAtMs: null, ...POSITION_B });
@@ -201,6 +220,19 @@ describe('within an import', () => {
     expect(stops).toMatchObject([
       { lat: expect.closeTo(COORDINATE_A.latitude, 5), departure: '2026-04-20T09:30:00.000Z' },
     ]);
+  });
+
+  test('the route does not jump to a device that was left at home', async () => {
+    const journal = await createPlusJournal();
+    const walk = createStay(9, COORDINATE_A, 1).map((point, index) => ({
+      ...point,
+      coordinate: offsetCoordinate(COORDINATE_A, { eastMeters: index * 400 }),
+    }));
+    const tabletPoints = createStay(9.04, COORDINATE_B, 2).slice(0, 5);
+
+    await importFiles(journal, [createRecordsFile([...walk, ...tabletPoints])]);
+
+    expect((await loadDayRoute(journal.db, '2026-04-20')).distanceMeters).toBeCloseTo(2400, -1);
   });
 
   test('two hikes from one trailhead, six days apart, are not one stop', async () => {
@@ -352,7 +384,7 @@ describe('cancelling', () => {
       onProgress: () => controller.abort(),
     });
 
-    await expect(scanning).rejects.toThrow(ImportCancelledError);
+    await expect(scanning).rejects.toThrow(JobCancelledError);
     expect(await journal.fileStore.listDirectory(STAGING_DIRECTORY)).toEqual([]);
   });
 

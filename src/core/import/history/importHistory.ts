@@ -1,9 +1,14 @@
 import { sql } from 'kysely';
 import type { Db } from '../../database/database';
 import { insertStop } from '../../stops/insertStop';
-import type { JobOptions } from '../../storage/job';
-import { createCheckpoint } from '../checkpoint';
-import { addImportCounts, createImportJob, runImportJob, type ImportResult } from '../importJobs';
+import { createTimeSlicer, type JobOptions } from '../../storage/job';
+import {
+  addImportCounts,
+  createImportJob,
+  runImportJob,
+  runJobTransaction,
+  type ImportResult,
+} from '../importJobs';
 import { batchVisits, fitVisits } from './fitVisits';
 import type { HistoryVisit } from './historyFile';
 import { createPointDayResolver, getVisitTimeZone } from './historyTimeZones';
@@ -88,7 +93,7 @@ export async function importHistory(
 ): Promise<ImportResult> {
   const { range, pointCount, stopCount } = plan.allowed;
   if (range === null) throw new Error('plan.allowed.range is null, so there is nothing to import.');
-  const checkpoint = createCheckpoint(signal);
+  const yieldIfDue = createTimeSlicer(signal);
   const nowMs = clock.getNowMs();
   const jobId =
     resumedJobId ?? (await createImportJob(db, { kind: 'history', range, state: 'ready', nowMs }));
@@ -100,22 +105,21 @@ export async function importHistory(
   function reportWork(work: number): Promise<void> {
     completedWork += work;
     onProgress?.({ phase: 'importing', fraction: completedWork / totalWork });
-    return checkpoint();
+    return yieldIfDue();
   }
 
   async function insertRows(): Promise<void> {
-    await checkpoint();
+    await yieldIfDue();
     for (const batch of batchVisits(scan.visits.filter((visit) => visit.startMs >= plan.fromMs))) {
       // Recording continues during an import, so the overlap check shares the transaction.
-      await db.transaction().execute(async (trx) => {
+      await runJobTransaction(db, { jobId, state: 'importing' }, async (trx) => {
         await insertVisits(trx, jobId, await fitVisits(trx, batch, ignoredJobId), nowMs);
       });
       await reportWork(batch.length * POINTS_PER_STOP);
     }
 
     const getPointDay = createPointDayResolver();
-    let page = await scan.staging.listPoints(plan.fromMs, undefined);
-    for (; page.length > 0; page = await scan.staging.listPoints(plan.fromMs, page.at(-1))) {
+    for await (const page of scan.staging.readPoints(plan.fromMs)) {
       const points = page.map((point): JournalPointRow => [
         point[0],
         point[1],
@@ -123,8 +127,10 @@ export async function importHistory(
         point[3],
         getPointDay(point),
       ]);
-      await checkpoint();
-      await db.transaction().execute((trx) => insertPoints(trx, jobId, points));
+      await yieldIfDue();
+      await runJobTransaction(db, { jobId, state: 'importing' }, (trx) =>
+        insertPoints(trx, jobId, points),
+      );
       await reportWork(page.length);
     }
   }

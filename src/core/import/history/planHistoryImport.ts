@@ -1,9 +1,9 @@
 import { getFirstImportDay } from '../../purchase/plusGates';
 import { getSettings } from '../../settings/settings';
+import { createTimeSlicer } from '../../storage/job';
 import { getToday } from '../../time/clock';
 import type { DayRange } from '../../time/days';
 import { toEpochMs } from '../../time/timeZones';
-import { createCheckpoint } from '../checkpoint';
 import { countLookups } from '../countLookups';
 import { batchVisits, fitVisits } from './fitVisits';
 import type { HistoryVisit } from './historyFile';
@@ -55,7 +55,7 @@ export async function planHistoryImport(
   scan: HistoryScan,
   signal?: AbortSignal,
 ): Promise<HistoryPlan> {
-  const checkpoint = createCheckpoint(signal);
+  const yieldIfDue = createTimeSlicer(signal);
   const settings = await getSettings(db);
   const firstDay = getFirstImportDay(getToday(clock), settings.plus_owned === 1);
   const fromMs = firstDay === null ? 0 : toEpochMs(firstDay, 0, clock.getTimeZone());
@@ -75,7 +75,7 @@ export async function planHistoryImport(
   const newVisits: HistoryVisit[] = [];
   for (const batch of batchVisits(visits)) {
     newVisits.push(...(await fitVisits(db, batch)));
-    await checkpoint();
+    await yieldIfDue();
   }
   return {
     total,
@@ -83,7 +83,7 @@ export async function planHistoryImport(
     isLimited: allowed.pointCount < total.pointCount || allowed.stopCount < total.stopCount,
     fromMs,
     newStopCount: newVisits.length,
-    lookupCount: await countLookups(db, newVisits, checkpoint),
+    lookupCount: await countLookups(db, newVisits, yieldIfDue),
     requiredBytes: allowed.pointCount * BYTES_PER_POINT + newVisits.length * BYTES_PER_STOP,
   };
 }

@@ -2,9 +2,8 @@ import type { SqliteEngine } from '../../database/sqliteEngine';
 import type { Db } from '../../database/database';
 import type { FileStore } from '../../files/fileStore';
 import { getSettings } from '../../settings/settings';
-import type { JobOptions } from '../../storage/job';
+import { createTimeSlicer, type JobOptions } from '../../storage/job';
 import type { Clock } from '../../time/clock';
-import { createCheckpoint } from '../checkpoint';
 import { appendVisit } from './appendVisit';
 import { detectVisits } from './detectVisits';
 import type { HistoryVisit } from './historyFile';
@@ -29,14 +28,14 @@ export interface HistoryScan {
 
 export type ScanPhase = 'reading' | 'detecting';
 
-/** Reads files without changing the journal. Rejects with `ImportCancelledError` after an abort. */
+/** Reads files without changing the journal. Rejects with `JobCancelledError` after an abort. */
 export async function scanHistoryFiles(
   dependencies: HistoryDependencies,
   documents: readonly HistoryDocument[],
   { signal, onProgress }: JobOptions<ScanPhase> = {},
 ): Promise<HistoryScan> {
   const { db, fileStore, clock } = dependencies;
-  const checkpoint = createCheckpoint(signal);
+  const yieldIfDue = createTimeSlicer(signal);
   const nowMs = clock.getNowMs();
   const { stop_minutes: stopMinutes } = await getSettings(db);
 
@@ -45,7 +44,7 @@ export async function scanHistoryFiles(
     return (count) => {
       completed += count;
       onProgress?.({ phase, fraction: Math.min(1, completed / Math.max(1, total)) });
-      return checkpoint();
+      return yieldIfDue();
     };
   }
 
@@ -71,15 +70,15 @@ export async function scanHistoryFiles(
       );
     }
 
-    await staging.readVisits((visits) => {
+    for await (const visits of staging.readVisits()) {
       for (const visit of visits) {
         // A stop in the future would overlap the stops that recording has yet to create.
         if (visit.startMs > nowMs) break;
         appendVisit(scan.visits, { ...visit, endMs: Math.min(visit.endMs, nowMs) });
       }
-      return checkpoint();
-    });
-    await checkpoint();
+      await yieldIfDue();
+    }
+    await yieldIfDue();
     return scan;
   } catch (error) {
     await staging.discard();

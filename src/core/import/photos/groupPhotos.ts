@@ -1,7 +1,7 @@
 import type { Db } from '../../database/database';
 import { getDistanceMeters, wrapLongitude, type Coordinate } from '../../geo/coordinate';
+import type { TimeSlicer } from '../../storage/job';
 import { DAY_MS, HOUR_MS } from '../../time/durations';
-import type { Checkpoint } from '../checkpoint';
 import {
   listOccupiedIntervals,
   type OccupiedInterval,
@@ -86,7 +86,7 @@ function addPhoto(runs: PhotoRun[], photo: LocatedPhoto, intervals: OccupiedInte
 async function listRuns(
   db: Db,
   photos: readonly LocatedPhoto[],
-  checkpoint: Checkpoint,
+  yieldIfDue: TimeSlicer,
 ): Promise<PhotoRun[]> {
   const runs: PhotoRun[] = [];
   let windowIntervals: OccupiedInterval[] = [];
@@ -102,7 +102,7 @@ async function listRuns(
       ({ startMs, endMs }) => startMs <= toMs && endMs >= fromMs,
     );
     addPhoto(runs, photo, intervals);
-    await checkpoint();
+    await yieldIfDue();
   }
   return runs;
 }
@@ -158,13 +158,13 @@ function resolveDestination(run: PhotoRun, nextRun: PhotoRun | undefined): Photo
 export async function groupPhotos(
   db: Db,
   photos: readonly LocatedPhoto[],
-  checkpoint: Checkpoint,
+  yieldIfDue: TimeSlicer,
 ): Promise<PhotoGroup[]> {
-  const runs = await listRuns(db, photos, checkpoint);
+  const runs = await listRuns(db, photos, yieldIfDue);
   const groups: PhotoGroup[] = [];
   for (const [index, run] of runs.entries()) {
     groups.push({ photos: run.photos, destination: resolveDestination(run, runs[index + 1]) });
-    await checkpoint();
+    await yieldIfDue();
   }
   return groups;
 }

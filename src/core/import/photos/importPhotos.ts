@@ -1,7 +1,7 @@
 import type { FileStore } from '../../files/fileStore';
+import { getMissingBytes } from '../../files/freeSpace';
 import { storePhoto, type MediaDependencies, type StoredMedia } from '../../media/storeMedia';
-import type { JobOptions } from '../../storage/job';
-import { createCheckpoint } from '../checkpoint';
+import { createTimeSlicer, type JobOptions } from '../../storage/job';
 import { runImportJob, type ImportResult } from '../importJobs';
 import { getPhotoBaseName } from './importedPhotos';
 import { insertPhotoEntry } from './insertPhotoEntry';
@@ -9,8 +9,6 @@ import type { PhotoPlan } from './planPhotoImport';
 import type { LocatedPhoto } from './scanPhotos';
 
 const MAX_EDGE_PIXELS = 1600;
-/** An import stops here, so that recording still has space. */
-const RESERVED_BYTES = 50_000_000;
 const PHOTOS_PER_STORAGE_CHECK = 20;
 
 export interface PhotoImportResult extends ImportResult {
@@ -23,10 +21,8 @@ interface PhotoImportOptions extends JobOptions<'importing'> {
 }
 
 async function assertFreeStorage(fileStore: FileStore): Promise<void> {
-  const freeBytes = await fileStore.getFreeBytes();
-  if (freeBytes < RESERVED_BYTES) {
-    throw new Error(`freeBytes ${freeBytes} is below RESERVED_BYTES ${RESERVED_BYTES}.`);
-  }
+  const missingBytes = await getMissingBytes(fileStore, 0);
+  if (missingBytes > 0) throw new Error(`Free space is ${missingBytes} bytes below the reserve.`);
 }
 
 /** Returns null when this photo cannot be copied. */
@@ -58,7 +54,7 @@ export async function importPhotos(
 ): Promise<PhotoImportResult> {
   const { db, fileStore, clock } = dependencies;
   const { jobId } = plan.scan;
-  const checkpoint = createCheckpoint(signal);
+  const yieldIfDue = createTimeSlicer(signal);
   let processedCount = 0;
   let notCopiedCount = 0;
 
@@ -66,7 +62,7 @@ export async function importPhotos(
     for (const group of plan.groups) {
       let { destination } = group;
       for (const photo of group.photos) {
-        await checkpoint();
+        await yieldIfDue();
         if (processedCount % PHOTOS_PER_STORAGE_CHECK === 0) await assertFreeStorage(fileStore);
         const media = await copyPhoto(dependencies, photo, plan);
         if (media === null) {

@@ -1,6 +1,6 @@
 import type { Db } from '../../database/database';
 import { getDistanceMeters } from '../../geo/coordinate';
-import type { Checkpoint } from '../checkpoint';
+import type { TimeSlicer } from '../../storage/job';
 import type { LocatedPhoto } from './scanPhotos';
 
 const KEY_PAGE_SIZE = 500;
@@ -39,7 +39,7 @@ function appendToMap<Key>(map: Map<Key, PhotoIdentity[]>, key: Key, photo: Photo
   else photos.push(photo);
 }
 
-export async function loadImportedPhotos(db: Db, checkpoint: Checkpoint): Promise<ImportedPhotos> {
+export async function loadImportedPhotos(db: Db, yieldIfDue: TimeSlicer): Promise<ImportedPhotos> {
   const imported: ImportedPhotos = { byAssetId: new Map(), bySecond: new Map() };
   for (let afterKey: string | undefined = ''; afterKey !== undefined;) {
     const rows: { import_key: string }[] = await db
@@ -56,7 +56,7 @@ export async function loadImportedPhotos(db: Db, checkpoint: Checkpoint): Promis
       appendToMap(imported.bySecond, getSecond(photo), photo);
     }
     afterKey = rows.at(-1)?.import_key;
-    await checkpoint();
+    await yieldIfDue();
   }
   return imported;
 }
@@ -85,7 +85,7 @@ const matchByMillisecond: MatchRule = (photo, imported) =>
 export async function removeDuplicates(
   photos: readonly LocatedPhoto[],
   imported: ImportedPhotos,
-  checkpoint: Checkpoint,
+  yieldIfDue: TimeSlicer,
 ): Promise<readonly LocatedPhoto[]> {
   const matchedPhotos = new Set<PhotoIdentity>();
   let newPhotos = photos;
@@ -95,7 +95,7 @@ export async function removeDuplicates(
       const match = listMatches(photo, imported).find((other) => !matchedPhotos.has(other));
       if (match === undefined) unmatchedPhotos.push(photo);
       else matchedPhotos.add(match);
-      await checkpoint();
+      await yieldIfDue();
     }
     newPhotos = unmatchedPhotos;
   }

@@ -4,7 +4,7 @@ import { findStopForMoment } from '../../entries/entryFiling';
 import type { StoredMedia } from '../../media/storeMedia';
 import { insertStop } from '../../stops/insertStop';
 import { toZonedTime } from '../../time/timeZones';
-import { addImportCounts } from '../importJobs';
+import { addImportCounts, runJobTransaction } from '../importJobs';
 import { fitStop, listOccupiedIntervals } from '../occupiedIntervals';
 import type { NewPhotoStop, PhotoDestination } from './groupPhotos';
 import { toImportKey } from './importedPhotos';
@@ -63,7 +63,7 @@ async function resolveStopId(trx: Db, insertion: PhotoInsertion): Promise<string
  */
 export function insertPhotoEntry(db: Db, insertion: PhotoInsertion): Promise<PhotoDestination> {
   const { jobId, photo, media, nowMs } = insertion;
-  return db.transaction().execute(async (trx): Promise<PhotoDestination> => {
+  return runJobTransaction<PhotoDestination>(db, { jobId, state: 'importing' }, async (trx) => {
     const stopId = await resolveStopId(trx, insertion);
     await trx
       .insertInto('entries')

@@ -1,6 +1,6 @@
 import type { Db } from '../../database/database';
 import type { Coordinate } from '../../geo/coordinate';
-import { createCheckpoint } from '../checkpoint';
+import { createTimeSlicer } from '../../storage/job';
 import { countLookups } from '../countLookups';
 import { groupPhotos, type NewPhotoStop, type PhotoGroup } from './groupPhotos';
 import { loadImportedPhotos, removeDuplicates, type ImportedPhotos } from './importedPhotos';
@@ -63,10 +63,10 @@ export async function planPhotoImport(
   scan: PhotoScan,
   signal?: AbortSignal,
 ): Promise<PhotoPlan> {
-  const checkpoint = createCheckpoint(signal);
-  const imported = await loadImportedPhotos(db, checkpoint);
-  const photos = await removeDuplicates(scan.photos, imported, checkpoint);
-  const groups = await groupPhotos(db, photos, checkpoint);
+  const yieldIfDue = createTimeSlicer(signal);
+  const imported = await loadImportedPhotos(db, yieldIfDue);
+  const photos = await removeDuplicates(scan.photos, imported, yieldIfDue);
+  const groups = await groupPhotos(db, photos, yieldIfDue);
 
   const newStops: NewPhotoStop[] = [];
   const joinedStopIds = new Set<string>();
@@ -76,7 +76,7 @@ export async function planPhotoImport(
     if (destination.kind === 'newStop') newStops.push(destination.stop);
     else if (destination.kind === 'existingStop') joinedStopIds.add(destination.stopId);
     else withoutStopCount += group.photos.length;
-    await checkpoint();
+    await yieldIfDue();
   }
 
   const interruptedJobIds = await listInterruptedJobIds(db, scan);
@@ -91,7 +91,7 @@ export async function planPhotoImport(
     joinedStopCount: joinedStopIds.size,
     withoutStopCount,
     interruptedJobIds,
-    lookupCount: await countLookups(db, [...interruptedPlaces, ...newStops], checkpoint),
+    lookupCount: await countLookups(db, [...interruptedPlaces, ...newStops], yieldIfDue),
     requiredBytes: photos.length * BYTES_PER_PHOTO,
   };
 }

@@ -2,12 +2,11 @@ import type { Db } from '../../database/database';
 import { isValidCoordinate, type Coordinate } from '../../geo/coordinate';
 import { getFirstImportDay } from '../../purchase/plusGates';
 import { getSettings } from '../../settings/settings';
-import type { JobOptions } from '../../storage/job';
+import { createTimeSlicer, JobCancelledError, type JobOptions } from '../../storage/job';
 import { getToday, type Clock } from '../../time/clock';
 import { getDaySearchWindow, type DayRange, type TimeInterval } from '../../time/days';
 import { getTimeZoneAt, toZonedTime } from '../../time/timeZones';
 import { getLocalDay } from '../../time/zonedTime';
-import { createCheckpoint, ImportCancelledError } from '../checkpoint';
 import { createImportJob, updateImportJob } from '../importJobs';
 import { PhotoLocationsWithheldError, type PhotoAsset, type PhotoLibrary } from './photoLibrary';
 
@@ -91,7 +90,7 @@ async function readPhotos(
   range: PhotoRange,
   { signal, onProgress }: JobOptions<'scanning'>,
 ): Promise<ScannedPhotos> {
-  const checkpoint = createCheckpoint(signal);
+  const yieldIfDue = createTimeSlicer(signal);
   const result: ScannedPhotos = { photos: [], withoutLocationCount: 0, withoutDateCount: 0 };
   const interval = getQueryInterval(range);
   const assetIds = new Set<string>();
@@ -101,7 +100,7 @@ async function readPhotos(
     for (const asset of page.assets) {
       if (!assetIds.has(asset.id)) addAsset(result, asset, range, clock);
       assetIds.add(asset.id);
-      await checkpoint();
+      await yieldIfDue();
     }
     cursor = page.nextCursor;
     const fraction = cursor === null ? 1 : assetIds.size / page.totalCount;
@@ -136,7 +135,7 @@ export async function scanPhotos(
   try {
     result = await readPhotos(dependencies, range, options);
   } catch (error) {
-    const state = error instanceof ImportCancelledError ? 'cancelled' : 'failed';
+    const state = error instanceof JobCancelledError ? 'cancelled' : 'failed';
     await updateImportJob(db, jobId, { state });
     if (!(error instanceof PhotoLocationsWithheldError)) throw error;
     return { kind: 'locationsWithheld', isAccessLimited };

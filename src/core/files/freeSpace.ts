@@ -1,6 +1,6 @@
-import type { FileStore } from '../files/fileStore';
+import type { FileStore } from './fileStore';
 
-/** Stays free during a backup or restore, so that recording can still write. */
+/** Stays free during a backup, a restore or a photo import, so that recording can still write. */
 const RESERVED_BYTES = 50_000_000;
 
 /** Returns how many more bytes must be freed before writing `requiredBytes`, or 0. */
