@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Modal, Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 
 interface OverlayProps {
@@ -19,7 +20,10 @@ interface OverlayProps {
  */
 export function Overlay({ label, onRequestClose, children }: OverlayProps): ReactNode {
   const content = (
-    <GestureHandlerRootView style={StyleSheet.absoluteFill}>{children}</GestureHandlerRootView>
+    <GestureHandlerRootView style={StyleSheet.absoluteFill}>
+      {/* The insets of the screen beneath do not apply: an iOS page sheet has no top inset. */}
+      <SafeAreaProvider>{children}</SafeAreaProvider>
+    </GestureHandlerRootView>
   );
   if (Platform.OS === 'ios') return <FullWindowOverlay>{content}</FullWindowOverlay>;
   return (

@@ -67,6 +67,16 @@ test('the background hides the open screen at once', async () => {
   expect(screen.getByText('Name lookups', INCLUDE_HIDDEN)).not.toBeVisible();
 });
 
+test('the background hides an open sheet at once', async () => {
+  await renderApp(await createLockedServices('authenticated'));
+  await fireEvent.press(await screen.findByLabelText('Choose a day'));
+  await screen.findByLabelText('Previous month');
+
+  await setAppState('background');
+
+  expect(screen.queryByLabelText('Previous month')).toBeNull();
+});
+
 test('the app switcher shows a cover, and leaving it needs no prompt', async () => {
   const services = await createLockedServices('authenticated');
   await renderApp(services, '/privacy');

@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
 import { BackHandler } from 'react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Overlay } from '../../ui/Overlay';
 import { AreSheetsHiddenContext } from '../../ui/Sheet';
-import { useColors } from '../../ui/theme';
 import { IsAppLockedContext } from './LockableContent';
 import { LockScreen } from './LockScreen';
 import { useAppLock } from './useAppLock';
@@ -11,7 +9,6 @@ import { useAppLock } from './useAppLock';
 /** Wraps the root navigator, whose `screenLayout` must be `LockableContent`. */
 export function AppLockGate({ children }: { children: ReactNode }): ReactNode {
   const { isLocked, isCovered, lastOutcome, requestUnlock } = useAppLock();
-  const colors = useColors();
 
   return (
     <IsAppLockedContext value={isLocked}>
@@ -23,9 +20,7 @@ export function AppLockGate({ children }: { children: ReactNode }): ReactNode {
           label="App lock"
           onRequestClose={() => BackHandler.exitApp()}
         >
-          <SafeAreaProvider style={{ backgroundColor: colors.background }}>
-            <LockScreen isLocked={isLocked} lastOutcome={lastOutcome} onUnlock={requestUnlock} />
-          </SafeAreaProvider>
+          <LockScreen isLocked={isLocked} lastOutcome={lastOutcome} onUnlock={requestUnlock} />
         </Overlay>
       )}
     </IsAppLockedContext>
