@@ -1,3 +1,4 @@
+import type { Generated } from 'kysely';
 import type { Coverage, MarkerKind } from '../../detection/observation';
 
 export type PointSource = 'lowpower' | 'detailed' | 'import' | 'manual';
@@ -12,6 +13,8 @@ export interface PointTable {
   /** Not indexed: combine it with a `recorded_at` range from `getDaySearchWindow`. */
   day: string;
   import_job_id: number | null;
+  /** Orders imported points that share a time, as their file did. Otherwise 0. */
+  sequence: Generated<number>;
 }
 
 /** An interval in which the user removed or shortened a stop. Detection adds no stop in it. */

@@ -8,6 +8,7 @@ export const TRACKING_STATEMENTS = [
     source text not null check (source in ('lowpower', 'detailed', 'import', 'manual')),
     day text not null,
     import_job_id integer,
+    sequence integer not null default 0,
     primary key (recorded_at, lat, lon)
   ) strict, without rowid`,
 
