@@ -5,6 +5,7 @@ import { Icon, type IconGlyph } from './Icon';
 import type { Tone } from './IconBadge';
 import { Text } from './Text';
 import { useColors } from './theme';
+import { useAnnouncement } from './useAnnouncement';
 
 interface BannerProps {
   icon: IconGlyph;
@@ -16,6 +17,7 @@ interface BannerProps {
 
 export function Banner({ icon, title, message, tone = 'accent', action }: BannerProps): ReactNode {
   const colors = useColors();
+  useAnnouncement(tone === 'danger' ? [title, message].filter(Boolean).join('. ') : null);
   return (
     <View style={[styles.banner, { backgroundColor: colors[`${tone}Container`] }]}>
       <View accessible role={tone === 'danger' ? 'alert' : undefined} style={styles.content}>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { ErrorText } from './ErrorText';
 import { MAX_FONT_SCALE, Text } from './Text';
 import { createThemedStyles, FONTS, useColors } from './theme';
 
@@ -24,11 +25,7 @@ export function TextField({ label, error, style, ...inputProps }: TextFieldProps
         {...inputProps}
         style={[styles.input, Boolean(error) && styles.invalidInput, style]}
       />
-      {Boolean(error) && (
-        <Text variant="caption" color="danger" role="alert">
-          {error}
-        </Text>
-      )}
+      {error ? <ErrorText message={error} /> : null}
     </View>
   );
 }

@@ -1,9 +1,10 @@
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, Platform, View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { Text } from './Text';
 import { createThemedStyles, SCREEN_MARGIN } from './theme';
+import { useAnnouncement } from './useAnnouncement';
 
 const TOAST_DURATION_MS = 4500;
 
@@ -37,9 +38,9 @@ function Toast({ message }: { message: string }): ReactNode {
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
   const [message, setMessage] = useState<string | null>(null);
+  useAnnouncement(message);
   useEffect(() => {
     if (message === null) return;
-    AccessibilityInfo.announceForAccessibility(message);
     const timer = setTimeout(() => setMessage(null), TOAST_DURATION_MS);
     return () => clearTimeout(timer);
   }, [message]);
