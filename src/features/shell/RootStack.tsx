@@ -1,5 +1,6 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useSettings } from '../../services/SettingsContext';
 import { useColors, useIsDarkTheme } from '../../ui/theme';
@@ -57,7 +58,12 @@ export function RootStack(): ReactNode {
           ))}
           <Stack.Screen
             name="viewer"
-            options={{ presentation: 'fullScreenModal', animation: 'fade' }}
+            options={{
+              presentation: 'fullScreenModal',
+              animation: 'fade',
+              // An iOS modal ignores `<StatusBar>`. On Android this option would outlast the screen.
+              statusBarStyle: Platform.OS === 'ios' ? 'light' : undefined,
+            }}
           />
           <Stack.Screen
             name="purchase"
