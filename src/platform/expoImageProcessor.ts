@@ -1,8 +1,7 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { createVideoPlayer, type VideoPlayer, type VideoThumbnail } from 'expo-video';
+import type { VideoThumbnail } from 'expo-video';
 import type { ImageProcessor, JpegOptions } from '../core/media/imageProcessor';
-
-const VIDEO_LOAD_TIMEOUT_MS = 10_000;
+import { withLoadedVideo } from './withLoadedVideo';
 
 /** Releases each native bitmap at once, since the garbage collector does not see its size. */
 async function createJpeg(
@@ -25,27 +24,8 @@ async function createJpeg(
   }
 }
 
-/** Until the video is loaded, iOS generates no thumbnails. */
-function waitUntilLoaded(player: VideoPlayer): Promise<void> {
-  if (player.status === 'readyToPlay') return Promise.resolve();
-  return new Promise((resolve, reject) => {
-    const timeout = setTimeout(
-      () => reject(new Error(`The video did not load within ${VIDEO_LOAD_TIMEOUT_MS} ms.`)),
-      VIDEO_LOAD_TIMEOUT_MS,
-    );
-    player.addListener('statusChange', ({ status }) => {
-      if (status !== 'readyToPlay' && status !== 'error') return;
-      clearTimeout(timeout);
-      if (status === 'readyToPlay') resolve();
-      else reject(new Error('The video could not be loaded.'));
-    });
-  });
-}
-
-async function createVideoFrameJpeg(videoUri: string, options: JpegOptions): Promise<string> {
-  const player = createVideoPlayer(videoUri);
-  try {
-    await waitUntilLoaded(player);
+function createVideoFrameJpeg(videoUri: string, options: JpegOptions): Promise<string> {
+  return withLoadedVideo(videoUri, async (player) => {
     const [frame] = await player.generateThumbnailsAsync([0], {
       maxWidth: options.maxEdgePixels,
       maxHeight: options.maxEdgePixels,
@@ -56,9 +36,7 @@ async function createVideoFrameJpeg(videoUri: string, options: JpegOptions): Pro
     } finally {
       frame.release();
     }
-  } finally {
-    player.release();
-  }
+  });
 }
 
 export function createExpoImageProcessor(): ImageProcessor {

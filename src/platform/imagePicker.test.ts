@@ -1,3 +1,4 @@
+import { createVideoPlayer } from 'expo-video';
 import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { createImagePicker } from './imagePicker';
@@ -5,6 +6,14 @@ import { createImagePicker } from './imagePicker';
 jest.mock('react-native-image-picker', () => ({
   launchCamera: jest.fn(),
   launchImageLibrary: jest.fn(),
+}));
+
+jest.mock('expo-video', () => ({ createVideoPlayer: jest.fn() }));
+
+const mockRequestCameraAccess = jest.fn();
+jest.mock('expo', () => ({
+  ...jest.requireActual('expo'),
+  requireNativeModule: () => ({ requestAccess: mockRequestCameraAccess }),
 }));
 
 const PHOTO_ASSET = Platform.select({
@@ -32,6 +41,13 @@ const picker = createImagePicker();
 const takePhoto = () => picker.pickPhotos({ source: 'camera', maxCount: 1 });
 const recordVideo = () => picker.pickVideo({ source: 'camera', maxDurationSeconds: 300 });
 
+function setPlayerDuration(duration: number) {
+  const player = { status: 'readyToPlay', duration, release: jest.fn() };
+  jest.mocked(createVideoPlayer).mockReturnValue(player as never);
+}
+
+beforeEach(() => mockRequestCameraAccess.mockResolvedValue(true));
+
 test('returns each photo chosen from the library', async () => {
   jest.mocked(launchImageLibrary).mockResolvedValue({ assets: [PHOTO_ASSET, PHOTO_ASSET] });
   const photo = { uri: PHOTO_ASSET.uri, mimeType: PHOTO_ASSET.type, durationSeconds: null };
@@ -54,7 +70,22 @@ test('returns a recorded video with its duration', async () => {
   );
 });
 
+test('only iOS needs the camera permission', async () => {
+  mockRequestCameraAccess.mockResolvedValue(false);
+  jest.mocked(launchCamera).mockResolvedValue({ assets: [PHOTO_ASSET] });
+
+  expect((await takePhoto()).status).toBe(Platform.OS === 'ios' ? 'permission_denied' : 'picked');
+});
+
+test('the video player supplies a duration that the picker lacks', async () => {
+  setPlayerDuration(421.5);
+  jest.mocked(launchCamera).mockResolvedValue({ assets: [{ uri: VIDEO_ASSET.uri, duration: 0 }] });
+
+  expect(await recordVideo()).toMatchObject({ media: [{ durationSeconds: 421.5 }] });
+});
+
 test('treats a duration of 0 and a missing type as unknown', async () => {
+  setPlayerDuration(0);
   jest.mocked(launchCamera).mockResolvedValue({ assets: [{ uri: VIDEO_ASSET.uri, duration: 0 }] });
 
   expect(await recordVideo()).toMatchObject({ media: [{ mimeType: null, durationSeconds: null }] });

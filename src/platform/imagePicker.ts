@@ -1,9 +1,18 @@
+import { requireNativeModule } from 'expo';
+import { Platform } from 'react-native';
 import {
   launchCamera,
   launchImageLibrary,
+  type CameraOptions,
   type ImagePickerResponse,
 } from 'react-native-image-picker';
 import type { MediaPicker, MediaPickerResult } from '../core/media/mediaPicker';
+import { withLoadedVideo } from './withLoadedVideo';
+
+/** Declared in modules/camera-permission. */
+interface CameraPermissionModule {
+  requestAccess(): Promise<boolean>;
+}
 
 function toResult({ didCancel, errorCode, assets = [] }: ImagePickerResponse): MediaPickerResult {
   if (didCancel) return { status: 'cancelled' };
@@ -20,26 +29,40 @@ function toResult({ didCancel, errorCode, assets = [] }: ImagePickerResponse): M
   return media.length === 0 ? { status: 'cancelled' } : { status: 'picked', media };
 }
 
+async function openCamera(options: CameraOptions): Promise<MediaPickerResult> {
+  // On iOS the library does not check the permission, and a denied camera shows a black preview.
+  if (Platform.OS === 'ios') {
+    const cameraPermission = requireNativeModule<CameraPermissionModule>('CameraPermission');
+    if (!(await cameraPermission.requestAccess())) return { status: 'permission_denied' };
+  }
+  return toResult(await launchCamera({ ...options, presentationStyle: 'fullScreen' }));
+}
+
+/** Asks the video player for each duration that the picker could not read. */
+async function fillDurations(result: MediaPickerResult): Promise<MediaPickerResult> {
+  if (result.status !== 'picked') return result;
+  const media = result.media.map(async (video) => ({
+    ...video,
+    durationSeconds:
+      video.durationSeconds ??
+      (await withLoadedVideo(video.uri, (player) => player.duration || null).catch(() => null)),
+  }));
+  return { status: 'picked', media: await Promise.all(media) };
+}
+
 /** `includeExtra` stays off, because on iOS it asks for access to the whole photo library. */
 export function createImagePicker(): MediaPicker {
   return {
     async pickPhotos({ source, maxCount }) {
       // iOS can return HEIC data named .jpg. `storePhoto` decodes by content and writes a JPEG.
-      return toResult(
-        source === 'camera'
-          ? await launchCamera({ mediaType: 'photo', presentationStyle: 'fullScreen' })
-          : await launchImageLibrary({ mediaType: 'photo', selectionLimit: maxCount }),
-      );
+      if (source === 'camera') return openCamera({ mediaType: 'photo' });
+      return toResult(await launchImageLibrary({ mediaType: 'photo', selectionLimit: maxCount }));
     },
     async pickVideo({ source, maxDurationSeconds }) {
-      return toResult(
+      return fillDurations(
         source === 'camera'
-          ? await launchCamera({
-              mediaType: 'video',
-              durationLimit: maxDurationSeconds,
-              presentationStyle: 'fullScreen',
-            })
-          : await launchImageLibrary({ mediaType: 'video', selectionLimit: 1 }),
+          ? await openCamera({ mediaType: 'video', durationLimit: maxDurationSeconds })
+          : toResult(await launchImageLibrary({ mediaType: 'video', selectionLimit: 1 })),
       );
     },
   };

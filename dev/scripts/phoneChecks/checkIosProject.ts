@@ -33,7 +33,7 @@ function checkLinkedModules(): void {
   assert.doesNotMatch(reactNativeModules, /react-native-ml-kit/, 'ML Kit is linked on iOS.');
 
   const expoModules = runExpoTool('autolinking', ['resolve', '--platform', 'apple', '--json']);
-  for (const name of ['visit-monitor', 'image-classifier']) {
+  for (const name of ['camera-permission', 'image-classifier', 'visit-monitor']) {
     assert(expoModules.includes(`modules/${name}`), `modules/${name} is not linked on iOS.`);
   }
 }
