@@ -1,5 +1,6 @@
 import {
   AudioModule,
+  getRecordingPermissionsAsync,
   requestRecordingPermissionsAsync,
   setAudioModeAsync,
   type RecorderState,
@@ -13,6 +14,7 @@ import { createExpoAudioRecorder } from './expoAudioRecorder';
 jest.mock('expo-audio', () => ({
   AudioModule: { AudioRecorder: jest.fn() },
   RecordingPresets: jest.requireActual('expo-audio/src/RecordingConstants').RecordingPresets,
+  getRecordingPermissionsAsync: jest.fn(),
   requestRecordingPermissionsAsync: jest.fn(),
   setAudioModeAsync: jest.fn(),
 }));
@@ -77,9 +79,17 @@ beforeEach(() => {
 afterEach(() => jest.useRealTimers());
 
 test.each([true, false])('reports a permission with granted %s', async (granted) => {
+  jest.mocked(getRecordingPermissionsAsync).mockResolvedValue({ granted: false } as never);
   jest.mocked(requestRecordingPermissionsAsync).mockResolvedValue({ granted } as never);
 
   expect(await createExpoAudioRecorder().requestPermission()).toBe(granted);
+});
+
+test('does not request a permission that is already granted', async () => {
+  jest.mocked(getRecordingPermissionsAsync).mockResolvedValue({ granted: true } as never);
+
+  expect(await createExpoAudioRecorder().requestPermission()).toBe(true);
+  expect(requestRecordingPermissionsAsync).not.toHaveBeenCalled();
 });
 
 test('records metered mono AAC with the format of its platform', async () => {

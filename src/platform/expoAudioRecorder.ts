@@ -1,5 +1,6 @@
 import {
   AudioModule,
+  getRecordingPermissionsAsync,
   RecordingPresets,
   requestRecordingPermissionsAsync,
   setAudioModeAsync,
@@ -113,7 +114,11 @@ function watchRecording(
 
 export function createExpoAudioRecorder(): AudioRecorder {
   return {
-    requestPermission: async () => (await requestRecordingPermissionsAsync()).granted,
+    async requestPermission() {
+      // On Android a request can pause the activity even when it is granted, which locks the app.
+      if ((await getRecordingPermissionsAsync()).granted) return true;
+      return (await requestRecordingPermissionsAsync()).granted;
+    },
     async startRecording(options) {
       await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
       const recorder = createNativeRecorder();
