@@ -100,6 +100,8 @@ export function createPreviewControls(services: PreviewServices): PreviewControl
         const shiftMs = Math.ceil((clock.getNowMs() - firstPoint.recordedAtMs) / DAY_MS) * DAY_MS;
         clock.setTimeZone(getTimeZoneAt(firstPoint));
         services.locationTracker.setPosition(null);
+        // The fake would name every stop after its café in Porto. These show coordinates instead.
+        for (const point of points) placeNamer.addPlace(point, {});
         await replayPoints(
           { db, clock },
           points.map((point) => ({ ...point, recordedAtMs: point.recordedAtMs + shiftMs })),

@@ -29,7 +29,7 @@
 
 .panel {
   display: grid;
-  width: 264px;
+  width: 296px;
   max-height: 96vh;
   overflow-y: auto;
   gap: 8px;
@@ -76,6 +76,7 @@
     border-radius: 18px;
     background: light-dark(#f8f5ef, #2b2722);
     font: inherit;
+    white-space: nowrap;
     cursor: pointer;
   }
 }
