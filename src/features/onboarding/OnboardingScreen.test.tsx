@@ -1,11 +1,8 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../../../test/support/pressButton';
 import { createTestServices, renderApp } from '../../../test/support/renderApp';
 import { updateSettings } from '../../core/settings/settings';
 import { ONBOARDING_STEPS, type OnboardingStep } from './onboardingPages';
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 /** Starts the app as after a process death at `step`. */
 async function openStep(step: OnboardingStep) {
@@ -20,22 +17,32 @@ test('a fresh install starts at the introduction', async () => {
   expect(await screen.findByText('A journal that keeps itself.')).toBeOnTheScreen();
 });
 
-test('allowing location and notifications starts Low-power recording', async () => {
-  const { locationTracker, notifier } = await openStep('location');
+test('allowing location starts Low-power recording when Onboarding ends', async () => {
+  const { locationTracker } = await openStep('location');
   await pressButton('Allow location');
-  await pressButton('Allow notifications');
+  await screen.findByText('A nudge, once in a while.');
+  await pressButton('Not now');
 
   await waitFor(() =>
     expect(locationTracker.getActivity()).toEqual({ scope: 'background', mode: 'lowpower' }),
   );
-  expect(notifier.getPermissionRequestCount()).toBe(1);
 });
 
-test('denying location explains manual stops and still leads to Log', async () => {
+test('Allow notifications requests the permission', async () => {
+  const { notifier } = await openStep('notifications');
+  await pressButton('Allow notifications');
+  await waitFor(() => expect(notifier.getPermissionRequestCount()).toBe(1));
+});
+
+test('denying location explains manual stops', async () => {
   const { permissions } = await openStep('location');
   permissions.setPromptAnswer('denied');
   await pressButton('Allow location');
-  await screen.findByText('Only stops that you add are kept.');
+  expect(await screen.findByText('Only stops that you add are kept.')).toBeOnTheScreen();
+});
+
+test('the denied page leads on to Log', async () => {
+  await openStep('locationDenied');
   await pressButton('Continue');
   await pressButton('Not now');
   expect(await screen.findByText('No stops yet today.')).toBeOnTheScreen();

@@ -1,11 +1,12 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../../../test/support/pressButton';
 import { createTestServices, renderApp } from '../../../test/support/renderApp';
 import { reopenApp } from '../../../test/support/setAppState';
 import { createPoint, deliverEvents, toEpochMs } from '../../../test/support/traces';
 import { getSettings, updateSettings } from '../../core/settings/settings';
 
-async function press(role: 'button' | 'radio' | 'checkbox', name: string | RegExp) {
-  await userEvent.press(await screen.findByRole(role, { name }));
+async function selectOption(name: string) {
+  await userEvent.press(await screen.findByRole('radio', { name }));
 }
 
 describe('Log', () => {
@@ -40,7 +41,7 @@ describe('Log', () => {
     const services = await createTestServices();
     services.permissions.setLocationPermission({ access: 'undetermined' });
     await renderApp(services);
-    await press('button', 'Turn on');
+    await pressButton('Turn on');
     await waitFor(() => expect(services.locationTracker.getActivity()?.scope).toBe('background'));
   });
 
@@ -48,8 +49,8 @@ describe('Log', () => {
     const services = await createTestServices();
     services.permissions.setLocationPermission({ access: 'denied' });
     await renderApp(services);
-    await press('button', 'Turn on');
-    await press('button', 'Open Settings');
+    await pressButton('Turn on');
+    await pressButton('Open Settings');
     await waitFor(() => expect(services.permissions.getOpenedSettingsPages()).toEqual(['app']));
   });
 
@@ -57,11 +58,11 @@ describe('Log', () => {
     const services = await createTestServices();
     await updateSettings(services.db, { tracking_mode: 'off' });
     await renderApp(services);
-    await press('button', 'Turn on');
+    await pressButton('Turn on');
     await waitFor(() => expect(services.locationTracker.getActivity()?.mode).toBe('lowpower'));
   });
 
-  test('a silent phone shows its current stop once the threshold has passed', async () => {
+  test('a phone that sends no further point shows its current stop once the threshold has passed', async () => {
     const services = await createTestServices();
     await renderApp(services);
     await waitFor(() => expect(services.locationTracker.getActivity()).not.toBeNull());
@@ -82,30 +83,30 @@ describe('Settings', () => {
 
   test('confirming the cost sheet starts Detailed', async () => {
     const { locationTracker } = await openSettings();
-    await press('radio', 'Detailed');
-    await press('button', 'Use Detailed');
+    await selectOption('Detailed');
+    await pressButton('Use Detailed');
     await waitFor(() => expect(locationTracker.getActivity()?.mode).toBe('detailed'));
   });
 
   test('Off stops the tracker', async () => {
     const { locationTracker } = await openSettings();
-    await press('radio', 'Off');
+    await selectOption('Off');
     await waitFor(() => expect(locationTracker.getActivity()).toBeNull());
   });
 
   test('the stop threshold is saved', async () => {
     const { db } = await openSettings();
-    await press('button', /^Count a stop after/);
-    await press('checkbox', '10 min');
-    await press('button', 'One minute more');
-    await press('button', 'Save');
+    await pressButton(/^Count a stop after/);
+    await selectOption('10 min');
+    await pressButton('One minute more');
+    await pressButton('Save');
     await waitFor(async () => expect((await getSettings(db)).stop_minutes).toBe(11));
   });
 
   test('the stop threshold cannot exceed 60 minutes', async () => {
     await openSettings();
-    await press('button', /^Count a stop after/);
-    await press('checkbox', '60 min');
+    await pressButton(/^Count a stop after/);
+    await selectOption('60 min');
     expect(screen.getByRole('button', { name: 'One minute more' })).toBeDisabled();
   });
 

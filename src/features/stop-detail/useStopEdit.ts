@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useRef } from 'react';
 import type { Db } from '../../core/database/database';
 import type { StopEditResult } from '../../core/stops/stopEdit';
 import { useFormatter } from '../../services/LocaleContext';
@@ -22,6 +23,8 @@ export function useStopEdit(onSaved: (stopId: string) => void): StopEdit {
   const db = useDb();
   const { clock, haptics } = useServices();
   const formatter = useFormatter();
+  // A second tap can arrive before `isPending` has rendered.
+  const isSubmittingRef = useRef(false);
   const { mutate, reset, data, isPending, isError } = useMutation({
     mutationFn: (edit: Edit) => edit(db, clock.getNowMs()),
     onSuccess(result) {
@@ -31,11 +34,18 @@ export function useStopEdit(onSaved: (stopId: string) => void): StopEdit {
     },
     // Replaces the default toast, which a sheet can cover.
     onError: () => undefined,
+    onSettled() {
+      isSubmittingRef.current = false;
+    },
   });
 
   const refusalMessage = data?.status === 'refused' ? describeRefusal(data, formatter) : null;
   return {
-    submit: mutate,
+    submit(edit) {
+      if (isSubmittingRef.current) return;
+      isSubmittingRef.current = true;
+      mutate(edit);
+    },
     clearError: reset,
     isPending,
     errorMessage: isError ? FAILURE_MESSAGE : refusalMessage,
