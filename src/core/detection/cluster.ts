@@ -43,6 +43,8 @@ export interface Cluster {
   lastAccuracyMeters: number | null;
   /** The first point after the latest position that was too inaccurate to be one. */
   inaccuratePoint: LocationPoint | null;
+  /** The number of positions that were added to the cells. */
+  pointCount: number;
   minDurationMs: number;
   /** The first `visit_arrival`. */
   visitArrivalMs: number | null;
@@ -65,6 +67,7 @@ export function createCluster(point: LocationPoint, minDurationMs: number): Clus
     lastMs: atMs,
     lastAccuracyMeters: point.accuracyMeters,
     inaccuratePoint: null,
+    pointCount: 1,
     minDurationMs,
     visitArrivalMs: null,
     userPresenceTimes: [],
@@ -108,19 +111,24 @@ export function isConfirmedByUser(cluster: Cluster): boolean {
   return cluster.userPresenceTimes.length > 0;
 }
 
+/** Whether the OS or the user reported a stop here. */
+export function isReported(cluster: Cluster): boolean {
+  return cluster.visitArrivalMs !== null || isConfirmedByUser(cluster);
+}
+
 /** Whether the cluster is known to be a stay without counting the gap after it. */
 export function hasStayed(cluster: Cluster): boolean {
-  return (
-    cluster.visitArrivalMs !== null ||
-    isConfirmedByUser(cluster) ||
-    cluster.lastMs - cluster.firstMs >= cluster.minDurationMs
-  );
+  return isReported(cluster) || cluster.lastMs - cluster.firstMs >= cluster.minDurationMs;
 }
 
 export function getLastCell(cluster: Cluster): Cell {
   const cell = cluster.cells[cluster.lastCellIndex];
   if (cell === undefined) throw new Error(`lastCellIndex ${cluster.lastCellIndex} has no cell.`);
   return cell;
+}
+
+export function getLastPositionDistanceMeters(cluster: Cluster, coordinate: Coordinate): number {
+  return getDistanceMeters(toCoordinate(cluster, getLastCell(cluster)), coordinate);
 }
 
 function moveTowards(from: Offset, to: Offset, fraction: number): Offset {
@@ -152,6 +160,7 @@ function addToCell(cluster: Cluster, visit: Cell): void {
 export function addPosition(cluster: Cluster, point: LocationPoint, atMs: number): void {
   const offset = toOffset(cluster, point);
   addToCell(cluster, { ...offset, weightMs: INITIAL_WEIGHT_MS, firstMs: atMs, lastMs: atMs });
+  cluster.pointCount += 1;
   cluster.lastAccuracyMeters = point.accuracyMeters;
   cluster.inaccuratePoint = null;
 }
@@ -186,6 +195,7 @@ export function mergeClusters(target: Cluster, source: Cluster): void {
     addToCell(target, { ...cell, ...toOffset(target, toCoordinate(source, cell)) });
   }
   target.userPresenceTimes.push(...source.userPresenceTimes);
+  target.pointCount += source.pointCount;
   target.exit = source.exit;
   target.lastAccuracyMeters = source.lastAccuracyMeters;
   target.inaccuratePoint = source.inaccuratePoint;

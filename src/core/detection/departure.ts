@@ -1,6 +1,5 @@
-import { getDistanceMeters } from '../geo/coordinate';
 import { HOUR_MS, MINUTE_MS } from '../time/durations';
-import { getLastCell, hasStayed, toCoordinate, type Cluster } from './cluster';
+import { getLastPositionDistanceMeters, hasStayed, type Cluster } from './cluster';
 import type { LocationPoint } from './observation';
 import { estimateTravelMs, getWalkingMs, isWalk, MAX_LOCAL_TRIP_METERS } from './travelTime';
 
@@ -10,10 +9,6 @@ export const REGION_EXIT_DELAY_MS = 5 * MINUTE_MS;
 const MIN_STAY_BEFORE_LONG_TRIP_MS = HOUR_MS;
 /** An inaccurate point that is longer before the next accurate one is noise during the stay. */
 const MAX_UNDERGROUND_TRIP_MS = 30 * MINUTE_MS;
-
-function getLastPositionDistanceMeters(cluster: Cluster, point: LocationPoint): number {
-  return getDistanceMeters(toCoordinate(cluster, getLastCell(cluster)), point);
-}
 
 /** Returns the departure that a trip of `distanceMeters` ending at `arrivalMs` implies. */
 function subtractTravelTime(cluster: Cluster, arrivalMs: number, distanceMeters: number): number {

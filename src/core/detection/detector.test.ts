@@ -8,7 +8,7 @@ import {
   toPosition,
 } from '../../../test/support/traces';
 import { getDistanceMeters, offsetCoordinate } from '../geo/coordinate';
-import { observe } from './detector';
+import { applyObservation } from './detector';
 import { createDetectorState } from './detectorState';
 import { createImportDetector } from './importDetector';
 import type { Coverage, Observation } from './observation';
@@ -26,7 +26,7 @@ interface Options {
 
 function runDetector(observations: Observation[], coverage: Coverage = 'background') {
   const state = createDetectorState(coverage, 5);
-  for (const observation of observations) observe(state, observation);
+  for (const observation of observations) applyObservation(state, observation);
   return state;
 }
 
@@ -45,7 +45,7 @@ function createWalk(stepMinutes: number, metersPerSecond: number) {
   );
 }
 
-function configure(minute: number, coverage: Coverage, stopMinutes = 5): Observation {
+function createConfiguration(minute: number, coverage: Coverage, stopMinutes = 5): Observation {
   return { kind: 'configuration', recordedAtMs: toEpochMs(minute), coverage, stopMinutes };
 }
 
@@ -149,6 +149,48 @@ describe('invalid points and outliers', () => {
   });
 });
 
+describe('mislocated fixes', () => {
+  const stay = createStay(0, 60, 0, 2);
+
+  test('three fixes 500 m away between fixes at the stop do not split it', () => {
+    const points = [...stay, ...createStay(62, 66, 500, 2), ...createStay(68, 80, 0, 2)];
+
+    expect(detectRanges(points)).toEqual([[0, null]]);
+  });
+
+  test('four fixes 500 m away are a stop', () => {
+    const points = [...stay, ...createStay(62, 68, 500, 2), ...createStay(70, 80, 0, 2)];
+
+    expect(detectRanges(points)).toHaveLength(3);
+  });
+
+  test('a fix that causes a region exit and is followed by hours of Doze is no stop', () => {
+    const falseExit = [createMarker('region_exit', 120), createPoint(120, 500)];
+
+    expect(detectRanges([...stay, ...falseExit, ...createStay(240, 244, 0, 2)])).toEqual([
+      [0, null],
+    ]);
+  });
+
+  test('a region exit and one fix are a stop if the phone is silent whenever it is still', () => {
+    const exit = [createMarker('region_exit', 120), createPoint(120, 500)];
+
+    expect(detectRanges([createPoint(0), ...exit, ...createStay(240, 246, 0, 6)])).toHaveLength(3);
+  });
+
+  test('a jump to a reported visit is a stop', () => {
+    const visit = createMarker('visit_arrival', 62, 500);
+
+    expect(detectRanges([...stay, visit, ...createStay(90, 100, 0, 2)])).toHaveLength(3);
+  });
+
+  test('fixes 200 m away with 180 m accuracy do not end a stop', () => {
+    const coarsePoints = [62, 64, 66, 68].map((minute) => createPoint(minute, 200, 180));
+
+    expect(detectRanges([...stay, ...coarsePoints, createPoint(70)])).toEqual([[0, null]]);
+  });
+});
+
 describe('walking', () => {
   test.each([0.1, 2, 7])(
     'a steady walk with a point every %d minutes is no stop',
@@ -248,6 +290,26 @@ describe('the 12-hour rule', () => {
 describe('visits and region exits', () => {
   const visit = [createMarker('visit_arrival', 0), createMarker('visit_departure', 40)];
 
+  test('a visit is placed at its coordinate and not at a coarse fix during it', () => {
+    const [stop] = detectStops([visit[0]!, createPoint(2, 80, 65)], { nowMinute: 60 });
+
+    expect(getDistanceMeters(stop!.coordinate, COORDINATE_A)).toBeLessThan(1);
+  });
+
+  test('a visit departure places a stop that had only a fix from the approach', () => {
+    const [stop] = detectStops([createPoint(0, 80, 65), visit[1]!]);
+
+    expect(getDistanceMeters(stop!.coordinate, COORDINATE_A)).toBeLessThan(1);
+  });
+
+  test('a visit that times out without later evidence lasts 15 minutes', () => {
+    expect(detectRanges([visit[0]!, createPoint(13 * HOUR, B_METERS)])).toEqual([[0, 15]]);
+  });
+
+  test('a visit two hours before a flight of 3,000 km is a stop', () => {
+    expect(detectRanges([visit[0]!, createPoint(6.5 * HOUR, 3_000_000)])).toEqual([[0, 53]]);
+  });
+
   test('a visit departure overrides the estimate from the next point', () => {
     expect(detectRanges([...visit, createPoint(55, 700)])).toEqual([[0, 40]]);
   });
@@ -295,11 +357,15 @@ describe('without background recording', () => {
   });
 
   test('turning recording off closes the open stop at that moment', () => {
-    expect(detectRanges([createPoint(0), configure(90, 'off')])).toEqual([[0, 90]]);
+    expect(detectRanges([createPoint(0), createConfiguration(90, 'off')])).toEqual([[0, 90]]);
   });
 
   test('a period with recording off is not bridged', () => {
-    const observations = [createPoint(0), configure(30, 'off'), configure(200, 'background')];
+    const observations = [
+      createPoint(0),
+      createConfiguration(30, 'off'),
+      createConfiguration(200, 'background'),
+    ];
     expect(detectRanges([...observations, ...createStay(200, 210)])).toEqual([
       [0, 30],
       [200, null],
@@ -309,14 +375,14 @@ describe('without background recording', () => {
 
 describe('a change of the stop threshold', () => {
   test('a higher threshold keeps the current stop', () => {
-    expect(detectRanges([...createStay(0, 10), configure(10, 'background', 30)])).toEqual([
-      [0, null],
-    ]);
+    expect(detectRanges([...createStay(0, 10), createConfiguration(10, 'background', 30)])).toEqual(
+      [[0, null]],
+    );
   });
 
   test('a higher threshold applies to the next stop', () => {
     const observations = [
-      configure(0, 'background', 30),
+      createConfiguration(0, 'background', 30),
       ...createStay(1, 20),
       createPoint(21, 600),
     ];
@@ -324,7 +390,9 @@ describe('a change of the stop threshold', () => {
   });
 
   test('a lower threshold applies to the current position', () => {
-    expect(detectRanges([...createStay(0, 3), configure(3, 'background', 3)])).toEqual([[0, null]]);
+    expect(detectRanges([...createStay(0, 3), createConfiguration(3, 'background', 3)])).toEqual([
+      [0, null],
+    ]);
   });
 });
 

@@ -1,6 +1,6 @@
 import { getDistanceMeters } from '../geo/coordinate';
 import { MINUTE_MS } from '../time/durations';
-import { extendStay, getCentroidDistanceMeters } from './cluster';
+import { addPosition, extendStay, getCentroidDistanceMeters, hasStayed } from './cluster';
 import { takeSettledStops, type DetectorState } from './detectorState';
 import {
   isValidPoint,
@@ -15,6 +15,7 @@ import {
   MAX_ACCURACY_METERS,
   MAX_EXTENSION_GAP_MS,
   MAX_REJOIN_GAP_MS,
+  STOP_RADIUS_METERS,
 } from './thresholds';
 import {
   acceptPoint,
@@ -36,11 +37,19 @@ function observeInaccuratePoint(state: DetectorState, point: LocationPoint): voi
   else if (state.cluster !== null) state.cluster.inaccuratePoint ??= point;
 }
 
+/** Whether `point` lies outside the stop by less than its own error, which exceeds the stop's size. */
+function isAmbiguousExit({ cluster }: DetectorState, point: LocationPoint): boolean {
+  const accuracyMeters = point.accuracyMeters ?? 0;
+  if (cluster === null || accuracyMeters <= STOP_RADIUS_METERS || !hasStayed(cluster)) return false;
+  const excessMeters = getCentroidDistanceMeters(cluster, point) - EXIT_RADIUS_METERS;
+  return excessMeters > 0 && excessMeters <= accuracyMeters;
+}
+
 function observePoint(state: DetectorState, point: LocationPoint): void {
   if (!isValidPoint(point)) return;
   if (state.lastPointMs !== null && point.recordedAtMs <= state.lastPointMs) return;
   state.lastPointMs = point.recordedAtMs;
-  if ((point.accuracyMeters ?? 0) > MAX_ACCURACY_METERS) {
+  if ((point.accuracyMeters ?? 0) > MAX_ACCURACY_METERS || isAmbiguousExit(state, point)) {
     observeInaccuratePoint(state, point);
     return;
   }
@@ -82,6 +91,10 @@ function observeDeparture(state: DetectorState, marker: MarkerObservation): void
     // A single point long before the reported departure is an outlier during the visit.
     const exitMs = state.unconfirmedExit?.recordedAtMs ?? recordedAtMs;
     if (recordedAtMs - exitMs > MAX_REJOIN_GAP_MS) clearExit(state);
+    // The silence before the departure counts for the visit's coordinate, not for the last fix.
+    if (getCentroidDistanceMeters(cluster, marker) <= EXIT_RADIUS_METERS) {
+      addPosition(cluster, { ...marker, accuracyMeters: null }, cluster.lastMs);
+    }
     extendStay(cluster, Math.min(recordedAtMs, state.unconfirmedExit?.recordedAtMs ?? Infinity));
     cluster.exit = { kind: 'visit_departure', recordedAtMs };
   }
@@ -103,7 +116,7 @@ function observeConfiguration(state: DetectorState, change: ConfigurationObserva
 }
 
 /** Advances `state` by one observation. Observations must be in ascending time order. */
-export function observe(state: DetectorState, observation: Observation): void {
+export function applyObservation(state: DetectorState, observation: Observation): void {
   switch (observation.kind) {
     case 'point':
       return observePoint(state, observation);

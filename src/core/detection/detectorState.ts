@@ -9,6 +9,8 @@ export interface DetectorState {
   /** The last stop, while a return can still continue it. */
   previous: Cluster | null;
   cluster: Cluster | null;
+  /** Set while `cluster` follows `previous` with no point between them, so it can be an outlier. */
+  directExit: { isJump: boolean } | null;
   /** A point outside `cluster`. It is an outlier if the next point is inside again. */
   unconfirmedExit: LocationPoint | null;
   /** The `inaccuratePoint` of the cluster that `unconfirmedExit` would start. */
@@ -24,6 +26,7 @@ export function createDetectorState(coverage: Coverage, stopMinutes: number): De
     lastPointMs: null,
     previous: null,
     cluster: null,
+    directExit: null,
     unconfirmedExit: null,
     inaccuratePointAfterExit: null,
     settledStops: [],

@@ -1,4 +1,4 @@
-import { finishDetection, observe } from './detector';
+import { finishDetection, applyObservation } from './detector';
 import { createDetectorState, takeSettledStops } from './detectorState';
 import type { ClosedStop, LocationPoint } from './observation';
 
@@ -14,7 +14,7 @@ export function createImportDetector(stopMinutes: number): ImportDetector {
   const state = createDetectorState('import', stopMinutes);
   return {
     addPoint(point) {
-      observe(state, { ...point, kind: 'point' });
+      applyObservation(state, { ...point, kind: 'point' });
       return takeSettledStops(state);
     },
     finish: () => finishDetection(state),

@@ -8,6 +8,7 @@ import {
   getDistanceAfterStayMeters,
   hasStayed,
   isConfirmedByUser,
+  isReported,
   mergeClusters,
   refinesLastPosition,
   toCoordinate,
@@ -17,6 +18,7 @@ import { toStop } from './clusterStop';
 import { estimateDepartureMs, REGION_EXIT_DELAY_MS } from './departure';
 import type { DetectorState } from './detectorState';
 import type { LocationPoint } from './observation';
+import { isJump, isOutlierCluster } from './outlierCluster';
 import {
   EXIT_RADIUS_METERS,
   MAX_EXTENSION_GAP_MS,
@@ -31,6 +33,11 @@ const LONG_SILENCE_MS = 30 * MINUTE_MS;
 /** A shorter cluster beside the previous stop is the walk away from it, and not a return. */
 const MIN_RETURN_DURATION_MS = MINUTE_MS;
 
+/** The duration of a reported stop that timed out with no later evidence. */
+const ASSUMED_STOP_DURATION_MS = 15 * MINUTE_MS;
+/** The OS averages a visit's coordinate over many fixes, so it is better than one such fix. */
+const COARSE_ACCURACY_METERS = 50;
+
 function isSilenceEvidence({ coverage }: DetectorState): boolean {
   return coverage === 'background' || coverage === 'import';
 }
@@ -44,14 +51,24 @@ export function settlePrevious(state: DetectorState): void {
 export function closeCluster(state: DetectorState): void {
   const { cluster } = state;
   state.cluster = null;
+  state.directExit = null;
   if (cluster === null || toStop(cluster) === null) return;
   settlePrevious(state);
   state.previous = cluster;
 }
 
+function canRejoin(previous: Cluster | null, returnMs: number): previous is Cluster {
+  return previous !== null && returnMs - previous.lastMs <= MAX_REJOIN_GAP_MS;
+}
+
+function reopenPrevious(state: DetectorState): void {
+  state.cluster = state.previous;
+  state.previous = null;
+  state.directExit = null;
+}
+
 function openCluster(state: DetectorState, point: LocationPoint): Cluster {
-  const { previous } = state;
-  if (previous !== null && point.recordedAtMs - previous.lastMs > MAX_REJOIN_GAP_MS) {
+  if (state.directExit === null && !canRejoin(state.previous, point.recordedAtMs)) {
     settlePrevious(state);
   }
   state.cluster = createCluster(point, state.stopMinutes * MINUTE_MS);
@@ -61,13 +78,12 @@ function openCluster(state: DetectorState, point: LocationPoint): Cluster {
 /** Continues the previous stop if the device is back inside it. */
 export function rejoinPrevious(state: DetectorState): void {
   const { previous, cluster } = state;
-  if (previous === null || cluster === null) return;
+  if (cluster === null || !canRejoin(previous, cluster.firstMs)) return;
   if (cluster.lastMs - cluster.firstMs < MIN_RETURN_DURATION_MS) return;
   const centroid = toCoordinate(cluster, cluster.centroid);
   if (getCentroidDistanceMeters(previous, centroid) > STOP_RADIUS_METERS) return;
   mergeClusters(previous, cluster);
-  state.cluster = previous;
-  state.previous = null;
+  reopenPrevious(state);
 }
 
 /** Returns the longest gap across which evidence `distanceMeters` away relates to `cluster`. */
@@ -99,7 +115,25 @@ function addPoint(cluster: Cluster, point: LocationPoint, distanceMeters: number
     addPosition(cluster, point, cluster.lastMs);
   }
   extendStay(cluster, departureMs);
-  addPosition(cluster, point, point.recordedAtMs);
+  const isCoarse = (point.accuracyMeters ?? 0) > COARSE_ACCURACY_METERS;
+  if (isCoarse && cluster.visitArrivalMs !== null) extendStay(cluster, point.recordedAtMs);
+  else addPosition(cluster, point, point.recordedAtMs);
+}
+
+/** A reported stop often has a single point, so closing it there would leave it no duration. */
+function applyTimeout(cluster: Cluster, atMs: number): void {
+  const hasTimedOut = cluster.exit === null && atMs - cluster.lastMs > STOP_TIMEOUT_MS;
+  if (hasTimedOut && isReported(cluster)) {
+    extendStay(cluster, cluster.firstMs + ASSUMED_STOP_DURATION_MS);
+  }
+}
+
+/** Replaces the cluster with the previous stop, which lasted until `untilMs`. */
+function discardOutlierCluster(state: DetectorState, untilMs: number): void {
+  reopenPrevious(state);
+  if (state.cluster === null) return;
+  state.cluster.exit = null;
+  extendStay(state.cluster, untilMs);
 }
 
 /** Adds `point` to the cluster if it belongs to it, and otherwise starts a cluster at it. */
@@ -116,11 +150,20 @@ export function acceptPoint(state: DetectorState, point: LocationPoint): Cluster
     return state.cluster ?? cluster;
   }
 
-  if (isLinked && isSilenceEvidence(state)) {
-    extendStay(cluster, estimateDepartureMs(cluster, point));
+  if (isLinked && isOutlierCluster(state, point)) {
+    discardOutlierCluster(state, cluster.lastMs);
+    return acceptPoint(state, point);
   }
+
+  const directExit = { isJump: isJump(cluster, point) };
+  if (!isLinked) applyTimeout(cluster, point.recordedAtMs);
+  else if (isSilenceEvidence(state)) extendStay(cluster, estimateDepartureMs(cluster, point));
   rejoinPrevious(state);
+  const exitedCluster = state.cluster;
   closeCluster(state);
+  const isExitInferred =
+    isLinked && state.coverage === 'background' && cluster.exit?.kind !== 'visit_departure';
+  if (isExitInferred && state.previous === exitedCluster) state.directExit = directExit;
   return openCluster(state, point);
 }
 
@@ -166,7 +209,10 @@ export function applySilence(state: DetectorState, cluster: Cluster, atMs: numbe
     if (exit.kind === 'region_exit') extendStay(cluster, exit.recordedAtMs - REGION_EXIT_DELAY_MS);
     return false;
   }
-  if (atMs - cluster.lastMs > getMaxGapMs(state, cluster, Infinity)) return false;
+  if (atMs - cluster.lastMs > getMaxGapMs(state, cluster, Infinity)) {
+    applyTimeout(cluster, atMs);
+    return false;
+  }
   if (state.coverage === 'background') extendStay(cluster, atMs);
   return true;
 }

@@ -2,7 +2,7 @@ import { MINUTE_MS, SECOND_MS } from '../time/durations';
 
 const WALKING_METERS_PER_SECOND = 1.3;
 const VEHICLE_METERS_PER_SECOND = 10;
-const FLIGHT_METERS_PER_SECOND = 150;
+const FLIGHT_METERS_PER_SECOND = 230;
 const SLOW_WALK_FACTOR = 1.3;
 const FAST_WALK_FACTOR = 0.75;
 /** The walk to a vehicle. */
@@ -23,8 +23,14 @@ export function getWalkingMs(distanceMeters: number): number {
 
 /** Whether a steady walk of `distanceMeters` fills `gapMs`, leaving no time for a stop. */
 export function isWalk(distanceMeters: number, gapMs: number): boolean {
-  const walkingMs = getWalkingMs(distanceMeters);
-  return gapMs >= walkingMs * FAST_WALK_FACTOR && gapMs <= walkingMs * SLOW_WALK_FACTOR;
+  return (
+    !isFasterThanWalk(distanceMeters, gapMs) &&
+    gapMs <= getWalkingMs(distanceMeters) * SLOW_WALK_FACTOR
+  );
+}
+
+export function isFasterThanWalk(distanceMeters: number, gapMs: number): boolean {
+  return gapMs < getWalkingMs(distanceMeters) * FAST_WALK_FACTOR;
 }
 
 /** Estimates the duration of a trip of which only the two ends were recorded. */
