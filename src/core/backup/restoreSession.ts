@@ -1,7 +1,7 @@
 import type { PickedDocument } from '../files/documentPicker';
 import type { JobOptions } from '../storage/job';
 import type { ReplacementServices } from '../storage/replaceJournal';
-import { createSerialQueue } from '../tracking/serialQueue';
+import { createSerialQueue } from '../async/serialQueue';
 import type { Archiver } from './archiver';
 import { commitRestore } from './commitRestore';
 import { openBackupFile, type OpenBackupFile } from './openBackupFile';

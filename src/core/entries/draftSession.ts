@@ -1,7 +1,7 @@
 import type { Db } from '../database/database';
 import type { Clock } from '../time/clock';
 import { hasUnsavedChanges, type Draft } from './draft';
-import { deleteDraft, storeDraft } from './draftStore';
+import { discardDraft, storeDraft } from './draftStore';
 import type { OpenedDraft } from './openDraft';
 import { saveDraft, type SaveDraftResult } from './saveDraft';
 
@@ -46,7 +46,7 @@ export function createDraftSession(
     if (isClosed || draft === storedDraft) return;
     const flushedDraft = draft;
     try {
-      await (hasChanges() ? storeDraft(db, draft, clock.getNowMs()) : deleteDraft(db, draft.id));
+      await (hasChanges() ? storeDraft(db, draft, clock.getNowMs()) : discardDraft(db, draft.id));
       storedDraft = flushedDraft;
     } catch {
       // The draft is still in memory, and saving reports a full disk to the user.
@@ -87,7 +87,7 @@ export function createDraftSession(
       cancelAutosave();
       isClosed = true;
       try {
-        await deleteDraft(db, draft.id);
+        await discardDraft(db, draft.id);
       } catch (error) {
         isClosed = false;
         throw error;

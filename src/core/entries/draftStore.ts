@@ -1,4 +1,5 @@
 import type { Db } from '../database/database';
+import { truncateWal } from '../database/truncateWal';
 import type { Draft } from './draft';
 
 function listDraftFilePaths(draft: Draft): string[] {
@@ -35,6 +36,12 @@ export function storeDraft(db: Db, draft: Draft, nowMs: number): Promise<void> {
 /** Also queues the files of the draft for deletion. */
 export async function deleteDraft(db: Db, draftId: string): Promise<void> {
   await db.deleteFrom('entry_drafts').where('id', '=', draftId).execute();
+}
+
+/** Like `deleteDraft`, and also removes the text from the write-ahead log. */
+export async function discardDraft(db: Db, draftId: string): Promise<void> {
+  await deleteDraft(db, draftId);
+  await truncateWal(db);
 }
 
 /** Returns the stored drafts, the last changed first. There is seldom more than one. */

@@ -30,14 +30,17 @@ export function countCharacters(text: string): number {
   return Array.from(text).length;
 }
 
-function maxCharacters(maxLength: number, violation: LimitViolation): v.GenericSchema<string> {
+function createMaxLengthSchema(
+  maxLength: number,
+  violation: LimitViolation,
+): v.GenericSchema<string> {
   return v.pipe(
     v.string(),
     v.check((text) => countCharacters(text) <= maxLength, violation),
   );
 }
 
-function maxDuration(
+function createMaxDurationSchema(
   maxSeconds: number,
   violation: LimitViolation,
 ): v.GenericSchema<number | null> {
@@ -50,11 +53,11 @@ const ATTACHMENT_SCHEMA = v.variant('type', [
   v.object({ type: v.literal('photo') }),
   v.object({
     type: v.literal('video'),
-    durationSeconds: maxDuration(MAX_VIDEO_SECONDS, 'video_too_long'),
+    durationSeconds: createMaxDurationSchema(MAX_VIDEO_SECONDS, 'video_too_long'),
   }),
   v.object({
     type: v.literal('voice'),
-    durationSeconds: maxDuration(MAX_VOICE_SECONDS, 'voice_too_long'),
+    durationSeconds: createMaxDurationSchema(MAX_VOICE_SECONDS, 'voice_too_long'),
   }),
   v.object({
     type: v.literal('file'),
@@ -64,9 +67,9 @@ const ATTACHMENT_SCHEMA = v.variant('type', [
 
 const CONTENT_SCHEMA = v.pipe(
   v.object({
-    text: maxCharacters(MAX_TEXT_LENGTH, 'text_too_long'),
+    text: createMaxLengthSchema(MAX_TEXT_LENGTH, 'text_too_long'),
     tags: v.pipe(
-      v.array(maxCharacters(MAX_TAG_LENGTH, 'tag_too_long')),
+      v.array(createMaxLengthSchema(MAX_TAG_LENGTH, 'tag_too_long')),
       v.maxLength(MAX_TAG_COUNT, 'too_many_tags'),
     ),
     attachments: v.pipe(

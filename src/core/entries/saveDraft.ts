@@ -2,6 +2,7 @@ import type { Insertable } from 'kysely';
 import { createId } from '../database/createId';
 import type { Db } from '../database/database';
 import type { EntryTable } from '../database/tables/entries';
+import { truncateWal } from '../database/truncateWal';
 import { canCreateEntryType } from '../purchase/plusGates';
 import { getSettings } from '../settings/settings';
 import type { Stop } from '../stops/stop';
@@ -9,6 +10,7 @@ import { findStop } from '../stops/stopQueries';
 import type { Clock } from '../time/clock';
 import { toZonedTime } from '../time/timeZones';
 import { getLocalDay } from '../time/zonedTime';
+import { confirmUnrecordedStop } from '../tracking/userPresence';
 import type { Attachment, Draft } from './draft';
 import { deleteDraft } from './draftStore';
 import { findStopForMoment } from './entryFiling';
@@ -118,6 +120,7 @@ async function writeEntries(trx: Db, draft: Draft, nowMs: number): Promise<strin
   const removedIds = draft.editedEntryIds.filter((id) => !entryIds.includes(id));
   await trx.deleteFrom('entries').where('id', 'in', removedIds).execute();
   await replaceTags(trx, entryIds, tags);
+  if (stop !== null && editedRows.length === 0) await confirmUnrecordedStop(trx, stop, nowMs);
   return entryIds;
 }
 
@@ -129,7 +132,7 @@ export async function saveDraft(
   const violations = listDraftViolations(draft);
   if (violations.length > 0) return { status: 'invalid', violations };
 
-  return db.transaction().execute(async (trx): Promise<SaveDraftResult> => {
+  const result = await db.transaction().execute(async (trx): Promise<SaveDraftResult> => {
     const isPlusOwned = (await getSettings(trx)).plus_owned === 1;
     const isGated = draft.attachments.some(
       ({ entryId, type }) => entryId === null && !canCreateEntryType(type, isPlusOwned),
@@ -140,4 +143,7 @@ export async function saveDraft(
     await deleteDraft(trx, draft.id);
     return { status: 'saved', entryIds: await writeEntries(trx, draft, clock.getNowMs()) };
   });
+  // The log holds the replaced text, and the text that was removed from the stored draft.
+  await truncateWal(db);
+  return result;
 }

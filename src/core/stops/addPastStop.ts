@@ -3,13 +3,12 @@ import { runInTransaction } from '../database/runInTransaction';
 import { attachEntriesToStop } from '../entries/entryFiling';
 import { getDistanceMeters, isValidCoordinate, type Coordinate } from '../geo/coordinate';
 import { getTimeZoneAt } from '../time/timeZones';
-import { insertStop } from './insertStop';
+import { insertStop, MANUAL_STOP_RADIUS_METERS } from './insertStop';
 import { validatePlaceName } from './renameStop';
 import type { Stop } from './stop';
 import type { StopEditResult } from './stopEdit';
 import { validateStopTimes } from './validateStopTimes';
 
-const PICKED_STOP_RADIUS_METERS = 25;
 const MAX_SAME_ZONE_DISTANCE_METERS = 30_000;
 
 interface PastStop {
@@ -44,7 +43,7 @@ export async function addPastStop(db: Db, stop: PastStop): Promise<StopEditResul
     const stopId = await insertStop(trx, {
       ...stop,
       arrivedAtMs: validation.arrivedAtMs,
-      radiusMeters: PICKED_STOP_RADIUS_METERS,
+      radiusMeters: MANUAL_STOP_RADIUS_METERS,
       source: 'manual',
       name: nameValidation?.name,
       nameState: 'user',

@@ -4,6 +4,9 @@ import { runInTransaction } from '../database/runInTransaction';
 import { findOrCreatePlace, type PlaceRequest } from '../places/findOrCreatePlace';
 import { toStopTimeColumns, type StopTimes } from './stopTimeColumns';
 
+/** A stop that the user added has no points from which to measure its radius. */
+export const MANUAL_STOP_RADIUS_METERS = 25;
+
 interface NewStop extends PlaceRequest, StopTimes {
   radiusMeters: number;
   importJobId?: number | null;

@@ -4,7 +4,7 @@ import type { SqliteEngine } from '../database/sqliteEngine';
 import type { FileStore } from '../files/fileStore';
 import { getSettings } from '../settings/settings';
 import { runExclusively } from '../tracking/recordingContext';
-import { resetDetection } from '../tracking/runDetection';
+import { resetDetection } from '../tracking/resetDetection';
 import type { RecordingServices } from '../tracking/syncRecording';
 import { commitReplacement, deleteDiscardedJournals } from './journalReplacement';
 import { copyPhoneSettings, withStagedDatabase } from './stagedJournal';

@@ -41,3 +41,8 @@ export function toEpochMs(day: string, minuteOfDay: number, timeZone: string): n
 export function getTimeZoneAt({ latitude, longitude }: Coordinate): string {
   return (require('@photostructure/tz-lookup') as typeof lookUpTimeZone)(latitude, longitude);
 }
+
+/** The OS can report a zone that the bundled rules lack, such as "GMT+05:30". */
+export function resolveTimeZone(reportedTimeZone: string, coordinate: Coordinate): string {
+  return isKnownTimeZone(reportedTimeZone) ? reportedTimeZone : getTimeZoneAt(coordinate);
+}

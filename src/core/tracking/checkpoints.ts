@@ -1,5 +1,4 @@
 import type { Db } from '../database/database';
-import type { DetectorState } from '../detection/detectorState';
 import { MAX_EXTENSION_GAP_MS } from '../detection/thresholds';
 import { HOUR_MS } from '../time/durations';
 
@@ -25,6 +24,15 @@ export async function findLatestCheckpoint(db: Db): Promise<Checkpoint | undefin
     .executeTakeFirst();
 }
 
+/** Returns the checkpoints, oldest first. */
+export function listCheckpoints(db: Db): Promise<Checkpoint[]> {
+  return db
+    .selectFrom('detector_checkpoints')
+    .select(['processed_until as processedUntilMs', 'state as stateJson'])
+    .orderBy('epoch_hour')
+    .execute();
+}
+
 /** Returns the time up to which observations can no longer change a stop. */
 export async function getOldestCheckpointMs(db: Db): Promise<number> {
   const { processed_until: processedUntilMs } = await db
@@ -36,30 +44,32 @@ export async function getOldestCheckpointMs(db: Db): Promise<number> {
   return processedUntilMs;
 }
 
-/** Replaces every checkpoint, so that detection begins with `state` after `afterMs`. */
-export async function resetCheckpoints(
+export async function saveCheckpoint(
   db: Db,
-  state: DetectorState,
-  afterMs: number,
+  checkpoint: Checkpoint,
+  epochHour = toEpochHour(checkpoint.processedUntilMs),
 ): Promise<void> {
-  await db.deleteFrom('detector_checkpoints').execute();
-  await db
-    .insertInto('detector_checkpoints')
-    .values({
-      epoch_hour: INITIAL_EPOCH_HOUR,
-      processed_until: afterMs,
-      state: JSON.stringify(state),
-    })
-    .execute();
-}
-
-export async function saveCheckpoint(db: Db, checkpoint: Checkpoint): Promise<void> {
   const columns = { processed_until: checkpoint.processedUntilMs, state: checkpoint.stateJson };
   await db
     .insertInto('detector_checkpoints')
-    .values({ epoch_hour: toEpochHour(checkpoint.processedUntilMs), ...columns })
+    .values({ epoch_hour: epochHour, ...columns })
     .onConflict((conflict) => conflict.column('epoch_hour').doUpdateSet(columns))
     .execute();
+}
+
+/** Deletes the markers that precede every checkpoint, which no replay reads. */
+async function pruneMarkers(db: Db): Promise<void> {
+  const oldestMs = await getOldestCheckpointMs(db);
+  await db.deleteFrom('location_markers').where('recorded_at', '<=', oldestMs).execute();
+}
+
+/** Replaces every checkpoint. Observations before the first of `checkpoints` change no stop. */
+export async function replaceCheckpoints(db: Db, checkpoints: Checkpoint[]): Promise<void> {
+  await db.deleteFrom('detector_checkpoints').execute();
+  for (const [index, checkpoint] of checkpoints.entries()) {
+    await saveCheckpoint(db, checkpoint, index === 0 ? INITIAL_EPOCH_HOUR : undefined);
+  }
+  await pruneMarkers(db);
 }
 
 /**
@@ -90,7 +100,7 @@ export async function pruneWorkingState(db: Db, processedUntilMs: number): Promi
   await db.deleteFrom('detector_checkpoints').where('epoch_hour', '<', newestExpiredHour).execute();
 
   const oldestMs = await getOldestCheckpointMs(db);
-  await db.deleteFrom('location_markers').where('recorded_at', '<=', oldestMs).execute();
+  await pruneMarkers(db);
   await db
     .deleteFrom('detection_closures')
     .where('departed_at', '<', oldestMs - MAX_EXTENSION_GAP_MS)

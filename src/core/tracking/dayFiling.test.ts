@@ -81,6 +81,16 @@ test('a stop after a change of zone uses the new zone', async () => {
   expect(stops.map((stop) => stop.time_zone)).toEqual(['Europe/Lisbon', 'Europe/Madrid']);
 });
 
+test('a stop takes the zone that the phone switches to within minutes of the arrival', async () => {
+  const journal = await createRecordingJournal();
+  await deliverEvents(journal, [createPoint(0)]);
+
+  journal.clock.setTimeZone('Europe/Madrid');
+  await deliverEvents(journal, createStay(2, 10));
+
+  expect(await listStopRows(journal)).toMatchObject([{ time_zone: 'Europe/Madrid' }]);
+});
+
 test('queued events keep the zone in which they happened', async () => {
   const journal = await createRecordingJournal();
   journal.clock.setNowMs(toEpochMs(600));

@@ -1,14 +1,12 @@
 import { isValidCoordinate, type Coordinate } from '../geo/coordinate';
-import { insertStop } from '../stops/insertStop';
+import { insertStop, MANUAL_STOP_RADIUS_METERS } from '../stops/insertStop';
 import { findOpenStop } from '../stops/stopQueries';
-import { getTimeZoneAt, isKnownTimeZone } from '../time/timeZones';
+import { resolveTimeZone } from '../time/timeZones';
+import { closeStop } from './closeStop';
 import { isAtSamePosition } from './planStops';
 import type { RecordingContext } from './recordingContext';
 import { refreshStops, storeAndDetect } from './recordPoints';
-import { closeStop } from './runDetection';
 import { storeEvents } from './storeEvents';
-
-const MANUAL_STOP_RADIUS_METERS = 25;
 
 /**
  * Opens a stop now, which detection continues and closes. Inside the open stop it returns that
@@ -32,13 +30,12 @@ export async function addStopHere(
     }
 
     if (openStop !== null) await closeStop(transactionContext, openStop, nowMs);
-    const timeZone = clock.getTimeZone();
     const stopId = await insertStop(db, {
       coordinate,
       radiusMeters: MANUAL_STOP_RADIUS_METERS,
       arrivedAtMs: nowMs,
       departedAtMs: null,
-      timeZone: isKnownTimeZone(timeZone) ? timeZone : getTimeZoneAt(coordinate),
+      timeZone: resolveTimeZone(clock.getTimeZone(), coordinate),
       source: 'manual',
       nowMs,
     });

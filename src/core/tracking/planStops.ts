@@ -1,22 +1,17 @@
 import type { DetectedStop } from '../detection/observation';
 import { EXIT_RADIUS_METERS, MIN_STOP_DURATION_MS } from '../detection/thresholds';
 import { getDistanceMeters, type Coordinate } from '../geo/coordinate';
-
-/** An open interval ends at Infinity. */
-export interface Interval {
-  startMs: number;
-  endMs: number;
-}
+import type { TimeInterval } from '../time/days';
 
 /** Time that belongs to the user: a stop that detection may not change, or an exclusion. */
-export interface ReservedInterval extends Interval {
+export interface ReservedInterval extends TimeInterval {
   /** Null for an exclusion, which applies at any position. */
   coordinate: Coordinate | null;
   isImported: boolean;
 }
 
 /** A stored stop that detection created and may change. */
-interface AutomaticStop extends Interval {
+interface AutomaticStop extends TimeInterval {
   coordinate: Coordinate;
 }
 
@@ -26,12 +21,13 @@ export interface PlannedStop<Stored> {
   storedStops: Stored[];
 }
 
-export function toInterval(stop: Pick<DetectedStop, 'arrivedAtMs' | 'departedAtMs'>): Interval {
+/** The interval of an open stop ends at Infinity. */
+export function toInterval(stop: Pick<DetectedStop, 'arrivedAtMs' | 'departedAtMs'>): TimeInterval {
   return { startMs: stop.arrivedAtMs, endMs: stop.departedAtMs ?? Infinity };
 }
 
 /** Negative when the intervals are disjoint. */
-function getOverlapMs(first: Interval, second: Interval): number {
+function getOverlapMs(first: TimeInterval, second: TimeInterval): number {
   return Math.min(first.endMs, second.endMs) - Math.max(first.startMs, second.startMs);
 }
 
@@ -59,14 +55,17 @@ function isClaimedBy(detected: DetectedStop, reserved: ReservedInterval): boolea
 }
 
 /** Returns the parts of `detected` outside `reservedIntervals`, which are sorted by start. */
-function subtractIntervals(detected: DetectedStop, reservedIntervals: Interval[]): DetectedStop[] {
+function subtractIntervals(
+  detected: DetectedStop,
+  reservedIntervals: TimeInterval[],
+): DetectedStop[] {
   const interval = toInterval(detected);
   const overlapping = reservedIntervals.filter(
     ({ startMs, endMs }) => startMs < interval.endMs && endMs > interval.startMs,
   );
   if (overlapping.length === 0) return [detected];
 
-  const parts: Interval[] = [];
+  const parts: TimeInterval[] = [];
   let startMs = interval.startMs;
   for (const reserved of overlapping) {
     parts.push({ startMs, endMs: reserved.startMs });

@@ -4,7 +4,8 @@ import { getSettings } from '../settings/settings';
 import type { LocationEvent } from './locationTracker';
 import { runExclusively, type RecordingContext } from './recordingContext';
 import { startPeriod } from './recordingPeriods';
-import { prepareDetection, runDetection } from './runDetection';
+import { prepareDetection } from './resetDetection';
+import { runDetection } from './runDetection';
 import { storeEvents } from './storeEvents';
 
 /**

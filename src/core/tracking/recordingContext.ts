@@ -1,7 +1,7 @@
+import { createSerialQueue } from '../async/serialQueue';
 import type { Db } from '../database/database';
 import type { Clock } from '../time/clock';
 import { MINUTE_MS } from '../time/durations';
-import { createSerialQueue } from './serialQueue';
 
 /** Fixes carry satellite or network time, which can be ahead of the phone's clock. */
 const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
@@ -12,7 +12,7 @@ export interface RecordingContext {
 }
 
 /** Returns the latest time that is not in the future. */
-export function getHorizonMs(clock: Clock): number {
+export function getMaxEventTimeMs(clock: Clock): number {
   return clock.getNowMs() + MAX_CLOCK_SKEW_MS;
 }
 

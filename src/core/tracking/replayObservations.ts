@@ -1,5 +1,5 @@
 import type { Db } from '../database/database';
-import { observe } from '../detection/detector';
+import { applyObservation } from '../detection/detector';
 import {
   getUnsettledStartMs,
   takeSettledStops,
@@ -8,7 +8,7 @@ import {
 import type { DetectedStop, Observation } from '../detection/observation';
 import { listProvisionalStops } from '../detection/provisionalStops';
 import { toEpochHour, type Checkpoint } from './checkpoints';
-import { getHorizonMs, type RecordingContext } from './recordingContext';
+import { getMaxEventTimeMs, type RecordingContext } from './recordingContext';
 
 const PAGE_POINT_COUNT = 500;
 
@@ -23,21 +23,21 @@ export interface Replay {
 async function loadPage(
   db: Db,
   afterMs: number,
-  horizonMs: number,
+  maxEventTimeMs: number,
 ): Promise<{ observations: Observation[]; untilMs: number }> {
   const points = await db
     .selectFrom('points')
     .select(['recorded_at as recordedAtMs', 'lat as latitude', 'lon as longitude'])
     .select('accuracy_m as accuracyMeters')
     .where('recorded_at', '>', afterMs)
-    .where('recorded_at', '<=', horizonMs)
+    .where('recorded_at', '<=', maxEventTimeMs)
     .where('source', '!=', 'import')
     .orderBy('recorded_at')
     .orderBy('lat')
     .orderBy('lon')
     .limit(PAGE_POINT_COUNT)
     .execute();
-  const untilMs = points[PAGE_POINT_COUNT - 1]?.recordedAtMs ?? horizonMs;
+  const untilMs = points[PAGE_POINT_COUNT - 1]?.recordedAtMs ?? maxEventTimeMs;
 
   const markers = await db
     .selectFrom('location_markers')
@@ -74,7 +74,7 @@ export async function replayObservations(
 ): Promise<Replay> {
   const state = JSON.parse(checkpoint.stateJson) as DetectorState;
   const startMs = getUnsettledStartMs(state) ?? checkpoint.processedUntilMs + 1;
-  const horizonMs = getHorizonMs(clock);
+  const maxEventTimeMs = getMaxEventTimeMs(clock);
   const settledStops: DetectedStop[] = [];
   const checkpoints: Checkpoint[] = [];
   let processedUntilMs = checkpoint.processedUntilMs;
@@ -86,11 +86,11 @@ export async function replayObservations(
   }
 
   let afterMs = processedUntilMs;
-  while (afterMs < horizonMs) {
-    const { observations, untilMs } = await loadPage(db, afterMs, horizonMs);
+  while (afterMs < maxEventTimeMs) {
+    const { observations, untilMs } = await loadPage(db, afterMs, maxEventTimeMs);
     for (const observation of observations) {
       if (toEpochHour(observation.recordedAtMs) !== toEpochHour(processedUntilMs)) addCheckpoint();
-      observe(state, observation);
+      applyObservation(state, observation);
       processedUntilMs = observation.recordedAtMs;
     }
     afterMs = untilMs;

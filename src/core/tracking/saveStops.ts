@@ -3,20 +3,26 @@ import { attachEntriesToStop } from '../entries/entryFiling';
 import { findOrCreatePlace } from '../places/findOrCreatePlace';
 import { insertStop } from '../stops/insertStop';
 import { toStopTimeColumns } from '../stops/stopTimeColumns';
-import { getTimeZoneAt, isKnownTimeZone } from '../time/timeZones';
+import { MINUTE_MS } from '../time/durations';
+import { resolveTimeZone } from '../time/timeZones';
 import { isAtSamePosition, planStops, toInterval, type PlannedStop } from './planStops';
-import { getHorizonMs, type RecordingContext } from './recordingContext';
-import { findTimeZone } from './recordingPeriods';
+import { getMaxEventTimeMs, type RecordingContext } from './recordingContext';
 import type { Replay } from './replayObservations';
 import { listExclusions, listStoredStops, type StoredStop } from './storedStops';
+import { findTimeZone } from './timeZonePeriods';
+
+/** After a flight, the first fix can precede the phone's change of zone. */
+const TIME_ZONE_UPDATE_DELAY_MS = 5 * MINUTE_MS;
 
 async function getArrivalTimeZone(
   { db, clock }: RecordingContext,
   stop: DetectedStop,
 ): Promise<string> {
-  const timeZone = (await findTimeZone(db, stop.arrivedAtMs)) ?? clock.getTimeZone();
-  // The OS can report a zone that the bundled rules lack, such as "GMT+05:30".
-  return isKnownTimeZone(timeZone) ? timeZone : getTimeZoneAt(stop.coordinate);
+  const atMs = Math.min(
+    stop.arrivedAtMs + TIME_ZONE_UPDATE_DELAY_MS,
+    stop.departedAtMs ?? Infinity,
+  );
+  return resolveTimeZone((await findTimeZone(db, atMs)) ?? clock.getTimeZone(), stop.coordinate);
 }
 
 /** Returns the detected stop during which the user's stop was open. */
@@ -138,7 +144,7 @@ export async function saveStops(
   replay: Replay,
 ): Promise<StoredStop | null> {
   const { db, clock } = context;
-  const window = { startMs: replay.startMs, endMs: getHorizonMs(clock) };
+  const window = { startMs: replay.startMs, endMs: getMaxEventTimeMs(clock) };
   const storedStops = await listStoredStops(db, window);
   const automaticStops = storedStops.filter(
     (stop) => stop.source === 'auto' && !stop.isUserEdited && stop.startMs >= replay.startMs,

@@ -6,14 +6,14 @@ import { isValidCoordinate } from '../geo/coordinate';
 import { getLocalDay } from '../time/zonedTime';
 import { invalidateCheckpoints } from './checkpoints';
 import type { EventZone, LocationEvent } from './locationTracker';
-import { getHorizonMs, type RecordingContext } from './recordingContext';
-import { saveTimeZone } from './recordingPeriods';
+import { getMaxEventTimeMs, type RecordingContext } from './recordingContext';
+import { saveTimeZone } from './timeZonePeriods';
 
 type ZonedEvent = LocationEvent & { zone: EventZone };
 
-function isValidEvent(event: LocationEvent, horizonMs: number): boolean {
+function isValidEvent(event: LocationEvent, maxEventTimeMs: number): boolean {
   const isValid = event.kind === 'point' ? isValidPoint(event) : isValidCoordinate(event);
-  return isValid && event.recordedAtMs > 0 && event.recordedAtMs <= horizonMs;
+  return isValid && event.recordedAtMs > 0 && event.recordedAtMs <= maxEventTimeMs;
 }
 
 /** Removes the events of stops that the user deleted together with their points. */
@@ -76,13 +76,13 @@ export async function storeEvents(
   events: readonly LocationEvent[],
   source: PointSource,
 ): Promise<void> {
-  const horizonMs = getHorizonMs(clock);
+  const maxEventTimeMs = getMaxEventTimeMs(clock);
   const currentZone = {
     timeZone: clock.getTimeZone(),
     utcOffsetMinutes: clock.getUtcOffsetMinutes(),
   };
   const validEvents = events
-    .filter((event) => isValidEvent(event, horizonMs))
+    .filter((event) => isValidEvent(event, maxEventTimeMs))
     .map((event) => ({
       ...event,
       recordedAtMs: Math.round(event.recordedAtMs),

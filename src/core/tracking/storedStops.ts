@@ -2,9 +2,10 @@ import { sql } from 'kysely';
 import type { Db } from '../database/database';
 import type { StopSource } from '../database/tables/stops';
 import type { Coordinate } from '../geo/coordinate';
-import type { Interval, ReservedInterval } from './planStops';
+import type { TimeInterval } from '../time/days';
+import type { ReservedInterval } from './planStops';
 
-export interface StoredStop extends Interval {
+export interface StoredStop extends TimeInterval {
   id: string;
   coordinate: Coordinate;
   radiusMeters: number;
@@ -17,7 +18,7 @@ export interface StoredStop extends Interval {
 }
 
 /** Returns the stops that can overlap `window`, in arrival order. */
-export async function listStoredStops(db: Db, window: Interval): Promise<StoredStop[]> {
+export async function listStoredStops(db: Db, window: TimeInterval): Promise<StoredStop[]> {
   const ids = db.selectFrom('stops').select('id');
   const rows = await db
     .selectFrom('stops')
@@ -58,7 +59,7 @@ export async function listStoredStops(db: Db, window: Interval): Promise<StoredS
   }));
 }
 
-export async function listExclusions(db: Db, window: Interval): Promise<ReservedInterval[]> {
+export async function listExclusions(db: Db, window: TimeInterval): Promise<ReservedInterval[]> {
   const rows = await db
     .selectFrom('detection_exclusions')
     .select(['started_at as startMs', 'ended_at as endMs'])

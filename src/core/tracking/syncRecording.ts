@@ -1,3 +1,4 @@
+import { createSerialQueue } from '../async/serialQueue';
 import type { JournalDatabase } from '../database/journalDatabase';
 import { runInTransaction } from '../database/runInTransaction';
 import type { TrackingMode } from '../database/tables/settings';
@@ -10,8 +11,7 @@ import { hasLocationAccess, type LocationPermission, type Permissions } from './
 import { runExclusively, type RecordingContext } from './recordingContext';
 import { findCurrentPeriod } from './recordingPeriods';
 import { recordCoverage, recordPoints } from './recordPoints';
-import { resetDetection } from './runDetection';
-import { createSerialQueue } from './serialQueue';
+import { resetDetection } from './resetDetection';
 
 export interface RecordingServices {
   database: Pick<JournalDatabase, 'db'>;

@@ -19,7 +19,7 @@ const SEED = 20260504;
 
 type Journal = Awaited<ReturnType<typeof createRecordingJournal>>;
 
-interface Situation {
+interface ActionContext {
   journal: Journal;
   minute: number;
   northMeters: number;
@@ -45,7 +45,7 @@ const ACTIONS = {
   removeFalse: ({ journal, request }) => removeFalseStop(journal.db, request),
   write: ({ journal, request }) =>
     insertEntryRow(journal.db, { at: request.nowMs, stop_id: request.stopId || null }),
-} satisfies Record<string, (situation: Situation) => Promise<unknown>>;
+} satisfies Record<string, (context: ActionContext) => Promise<unknown>>;
 
 const stepArbitrary = fc.record({
   waitMinutes: fc.constantFrom(0, 0.5, 2, 2, 7, 25, 800),

@@ -4,7 +4,7 @@ import { MAX_ACCURACY_METERS } from '../../core/detection/thresholds';
 import type { LocationEvent } from '../../core/tracking/locationTracker';
 import type { RecordingContext } from '../../core/tracking/recordingContext';
 import { recordLocationEvents } from '../../core/tracking/recordPoints';
-import { createSerialQueue } from '../../core/tracking/serialQueue';
+import { createSerialQueue } from '../../core/async/serialQueue';
 
 const PAGE_RECORD_COUNT = 200;
 
