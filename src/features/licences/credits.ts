@@ -4,6 +4,9 @@ export interface Credit {
   links: { label: string; url: string }[];
 }
 
+export const PLACE_NAME_ATTRIBUTION =
+  'Place names © OpenStreetMap contributors. City names from GeoNames.';
+
 export const DATA_CREDITS: Credit[] = [
   {
     title: 'OpenStreetMap',

@@ -13,6 +13,7 @@ import { Section } from '../../ui/Section';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { Text } from '../../ui/Text';
 import { createThemedStyles, RADII } from '../../ui/theme';
+import { PLACE_NAME_ATTRIBUTION } from '../licences/credits';
 import { RequestKindRow } from './RequestKindRow';
 import { INDIRECT_REQUEST_KINDS, NAME_LOOKUP, OTHER_REQUEST_KINDS } from './requestKinds';
 
@@ -26,10 +27,7 @@ function NameLookupSection(): ReactNode {
   const isOn = mutation.isPending ? mutation.variables : settings.name_lookups_enabled === 1;
 
   return (
-    <Section
-      title="Sent by the app"
-      footnote="Place names © OpenStreetMap contributors. City names from GeoNames."
-    >
+    <Section title="Sent by the app" footnote={PLACE_NAME_ATTRIBUTION}>
       <RequestKindRow {...NAME_LOOKUP} />
       <ListRow title="Lookups sent so far" value={formatNumber(settings.name_lookup_count)} />
       <SwitchRow

@@ -20,6 +20,7 @@ export function SearchField({
   return (
     <View style={styles.field}>
       <TextInput
+        role="searchbox"
         aria-label="Search your journal"
         placeholder="Search your journal"
         value={text}

@@ -7,7 +7,6 @@ import type { SearchGroup } from '../../core/search/searchJournal';
 import type { PlaceResult } from '../../core/search/searchPlaces';
 import { parseSearchTerms, type SearchQuery } from '../../core/search/searchQuery';
 import { Card } from '../../ui/Card';
-import { EmptyState } from '../../ui/EmptyState';
 import { ErrorState } from '../../ui/ErrorState';
 import { IconButton } from '../../ui/IconButton';
 import { LoadingState } from '../../ui/LoadingState';
@@ -16,6 +15,7 @@ import { SCREEN_MARGIN } from '../../ui/theme';
 import { useAndroidBack } from '../../ui/useAndroidBack';
 import { EntryResultRow } from './EntryResultRow';
 import { GROUP_TITLES } from './groupTitles';
+import { NoMatches } from './NoMatches';
 import { PhotoResultTile } from './PhotoResultTile';
 import { PlaceResultRow } from './PlaceResultRow';
 import { useSearchGroupQuery } from './searchQueries';
@@ -65,7 +65,7 @@ export function SearchGroupList({ query, group, onBack }: SearchGroupListProps):
     if (groupQuery.isError)
       return <ErrorState title="The search did not finish" onRetry={groupQuery.refetch} />;
     if (results === undefined) return <LoadingState />;
-    if (results.length === 0) return <EmptyState title="No matches" />;
+    if (results.length === 0) return <NoMatches />;
     return (
       <FlashList
         {...KEYBOARD_LIST_PROPS}

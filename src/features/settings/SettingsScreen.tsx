@@ -9,6 +9,7 @@ import { Text } from '../../ui/Text';
 import { SCREEN_MARGIN } from '../../ui/theme';
 import { DataSettingsSection } from '../data/DataSettingsSection';
 import { DeleteAllSettingsSection } from '../data/DeleteAllSettingsSection';
+import { PLACE_NAME_ATTRIBUTION } from '../licences/credits';
 import { PrivacySettingsSection } from '../privacy/PrivacySettingsSection';
 import { PlusSettingsSection } from '../purchase/PlusSettingsSection';
 import { RecordingSettingsSection } from '../recording/RecordingSettingsSection';
@@ -24,10 +25,7 @@ export function SettingsScreen(): ReactNode {
         <DataSettingsSection />
         <PrivacySettingsSection />
         <PlusSettingsSection />
-        <Section
-          title="About"
-          footnote="Place names © OpenStreetMap contributors. City names from GeoNames."
-        >
+        <Section title="About" footnote={PLACE_NAME_ATTRIBUTION}>
           <ListRow icon={Scale} title="Licences" onPress={() => router.navigate('/licences')} />
         </Section>
         <DeleteAllSettingsSection />

@@ -17,7 +17,7 @@ export const LIGHT_MAP_COLORS = {
 
 export type MapColors = typeof LIGHT_MAP_COLORS;
 
-export const DARK_MAP_COLORS: MapColors = {
+const DARK_MAP_COLORS: MapColors = {
   land: '#25221E',
   building: '#2F2B26',
   street: '#423D36',
