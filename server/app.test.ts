@@ -53,6 +53,12 @@ describe('validation', () => {
     });
   });
 
+  test('a malformed URL gets 400 and is not quoted', async () => {
+    const response = await fetch(`${(await startApi()).url}/%zz?latitude=41.14961`);
+
+    expect([response.status, await response.json()]).toEqual([400, { error: 'invalid_request' }]);
+  });
+
   test.each([
     ['malformed JSON', '{"latitude": 41.14961,'],
     ['an empty body', ''],

@@ -1,5 +1,5 @@
 import rateLimit from '@fastify/rate-limit';
-import Fastify, { type FastifyError, type FastifyInstance } from 'fastify';
+import Fastify, { type FastifyError, type FastifyInstance, type FastifyReply } from 'fastify';
 import type { Pool } from 'pg';
 import * as v from 'valibot';
 import {
@@ -70,6 +70,10 @@ export async function createApp(dependencies: AppDependencies): Promise<FastifyI
   const app = Fastify({
     // Fastify's logger records client addresses and error messages.
     logger: false,
+    // The default response to a malformed URL quotes it.
+    frameworkErrors: (_error, _request, reply: FastifyReply) => {
+      void reply.code(400).send({ error: 'invalid_request' });
+    },
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,

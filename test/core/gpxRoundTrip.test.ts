@@ -2,6 +2,7 @@ import type { NodeJournal } from '../../dev/node/nodeJournal';
 import { exportGpx } from '../../src/core/export/exportGpx';
 import { HOUR_MS, MINUTE_MS } from '../../src/core/time/durations';
 import { insertPointRow, insertStopRow } from '../support/factories';
+import { createRecordsFile } from '../support/historyFiles';
 import {
   createPlusJournal,
   dumpJournal,
@@ -81,4 +82,19 @@ test('importing an export into its own journal adds nothing', async () => {
   await importFiles(journal, [await exportJournal(journal)]);
 
   expect(await dumpJournal(journal.db)).toEqual(expectedRows);
+});
+
+test('points that share a time keep their file order through an import and an export', async () => {
+  const journal = await createPlusJournal();
+  const latitudes = [41.3, 41.1, 41.2];
+  const locations = latitudes.map((latitude) => ({
+    coordinate: { latitude, longitude: -8.6 },
+    epochMs: TEST_NOW_MS - HOUR_MS,
+  }));
+  await importFiles(journal, [createRecordsFile(locations)]);
+
+  const gpx = await exportJournal(journal);
+
+  const matches = [...gpx.matchAll(/<trkpt lat="([^"]+)"/g)];
+  expect(matches.map((match) => Number(match[1]))).toEqual(latitudes);
 });

@@ -151,6 +151,7 @@ export const BACKUP_TABLES: readonly BackupTable[] = [
       source: v.string(),
       day: DaySchema,
       import_job_id: v.nullable(v.number()),
+      sequence: v.number(),
     },
   },
 ];

@@ -89,10 +89,11 @@ async function* readTrackPoints(db: Db, day: string): AsyncGenerator<string[]> {
   const { startMs, endMs } = getDaySearchWindow(day);
   const query = db
     .selectFrom('points')
-    .select(['recorded_at', 'lat', 'lon'])
+    .select(['recorded_at', 'sequence', 'lat', 'lon'])
     .where('recorded_at', '<', endMs)
     .where('day', '=', day)
     .orderBy('recorded_at')
+    .orderBy('sequence')
     .orderBy('lat')
     .orderBy('lon')
     .limit(POINT_PAGE_SIZE);
@@ -100,8 +101,10 @@ async function* readTrackPoints(db: Db, day: string): AsyncGenerator<string[]> {
   let points = await query.where('recorded_at', '>=', startMs).execute();
   for (let last = points.at(-1); last !== undefined; last = points.at(-1)) {
     yield points.map(formatTrackPoint);
-    const key = sql.join([last.recorded_at, last.lat, last.lon]);
-    points = await query.where(sql<boolean>`(recorded_at, lat, lon) > (${key})`).execute();
+    const key = sql.join([last.recorded_at, last.sequence, last.lat, last.lon]);
+    points = await query
+      .where(sql<boolean>`(recorded_at, sequence, lat, lon) > (${key})`)
+      .execute();
   }
 }
 

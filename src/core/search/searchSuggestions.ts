@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Db } from '../database/database';
+import { listTagNames } from '../entries/entryQueries';
 
 interface LabelledPhoto {
   thumbnailPath: string | null;
@@ -24,16 +25,6 @@ export interface SearchSuggestions {
 /** Labels are counted over recent photos only, so the cost does not grow with the journal. */
 const RECENT_PHOTO_COUNT = 300;
 const MAX_LABEL_COUNT = 9;
-
-async function listTags(db: Db): Promise<string[]> {
-  const rows = await db
-    .selectFrom('tags')
-    .select('name')
-    .orderBy(sql`(select count(*) from entry_tags where tag_id = tags.id)`, 'desc')
-    .orderBy('name')
-    .execute();
-  return rows.map(({ name }) => name);
-}
 
 async function listRecentPhotos(db: Db): Promise<LabelledPhoto[]> {
   const { rows } = await sql<{ thumbnail_path: string | null; labels_json: string }>`
@@ -88,7 +79,7 @@ async function isJournalEmpty(db: Db): Promise<boolean> {
 export async function loadSearchSuggestions(db: Db): Promise<SearchSuggestions> {
   return {
     isJournalEmpty: await isJournalEmpty(db),
-    tags: await listTags(db),
+    tags: await listTagNames(db),
     labels: selectLabels(await listRecentPhotos(db)),
     countryCodes: await listCountryCodes(db),
   };

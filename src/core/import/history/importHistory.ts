@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import type { Db } from '../../database/database';
 import { insertStop } from '../../stops/insertStop';
 import { createTimeSlicer, type JobOptions } from '../../storage/job';
@@ -11,20 +10,13 @@ import {
 } from '../importJobs';
 import { batchVisits, fitVisits } from './fitVisits';
 import type { HistoryVisit } from './historyFile';
-import { createPointDayResolver, getVisitTimeZone } from './historyTimeZones';
+import { getVisitTimeZone } from './historyTimeZones';
+import { createJournalPointMapper, insertPoints } from './insertPoints';
 import type { HistoryPlan } from './planHistoryImport';
 import type { HistoryDependencies, HistoryScan } from './scanHistoryFiles';
 
 /** A stop takes about as long to insert as this many points. It weights the progress. */
 const POINTS_PER_STOP = 100;
-
-type JournalPointRow = [
-  epochMs: number,
-  latitudeE7: number,
-  longitudeE7: number,
-  accuracyMeters: number | null,
-  day: string,
-];
 
 async function insertVisits(
   trx: Db,
@@ -47,33 +39,6 @@ async function insertVisits(
     });
   }
   await addImportCounts(trx, jobId, { stopCount: visits.length });
-}
-
-/**
- * Skips the points of a stop that the user deleted, and points that the journal has. Those can
- * differ by rounding, because a recorded coordinate has more digits than its export.
- */
-async function insertPoints(trx: Db, jobId: number, points: JournalPointRow[]): Promise<void> {
-  const firstMs = points[0]?.[0];
-  const lastMs = points.at(-1)?.[0];
-  const { numAffectedRows } = await sql`
-    insert or ignore into points (recorded_at, lat, lon, accuracy_m, day, source, import_job_id)
-    with candidates as materialized (
-      select value ->> 0 as time, (value ->> 1) / 1e7 as lat, (value ->> 2) / 1e7 as lon,
-        value ->> 3 as accuracy, value ->> 4 as day
-      from jsonb_each(${JSON.stringify(points)})
-    ), rejections as materialized (
-      select started_at, ended_at from detection_exclusions
-      where rejects_points = 1 and ended_at >= ${firstMs} and started_at <= ${lastMs}
-    )
-    select time, lat, lon, accuracy, day, 'import', ${jobId} from candidates
-    where not exists (select 1 from rejections where time between started_at and ended_at)
-      and not exists (
-        select 1 from points where recorded_at = time
-          and points.lat between candidates.lat - 0.6e-7 and candidates.lat + 0.6e-7
-          and abs(points.lon - candidates.lon) < 0.6e-7
-      )`.execute(trx);
-  await addImportCounts(trx, jobId, { pointCount: Number(numAffectedRows) });
 }
 
 interface ImportOptions extends JobOptions<'importing'> {
@@ -118,15 +83,9 @@ export async function importHistory(
       await reportWork(batch.length * POINTS_PER_STOP);
     }
 
-    const getPointDay = createPointDayResolver();
+    const toJournalPoint = createJournalPointMapper();
     for await (const page of scan.staging.readPoints(plan.fromMs)) {
-      const points = page.map((point): JournalPointRow => [
-        point[0],
-        point[1],
-        point[2],
-        point[3],
-        getPointDay(point),
-      ]);
+      const points = page.map(toJournalPoint);
       await yieldIfDue();
       await runJobTransaction(db, { jobId, state: 'importing' }, (trx) =>
         insertPoints(trx, jobId, points),

@@ -35,6 +35,7 @@ test.each([
   '1.5Â°, -2.5Â°',
   '1.5, -2.5',
   'geo:1.5,-2.5,30',
+  '1,5°, -2,5°',
 ])('parseLatLng reads %j', (text) => {
   expect(parseLatLng(text)).toEqual({ latitude: 1.5, longitude: -2.5 });
 });

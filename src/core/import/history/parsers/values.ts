@@ -3,6 +3,8 @@ import { MAX_PLACE_NAME_LENGTH } from '../../../stops/renameStop';
 import { MINUTE_MS } from '../../../time/durations';
 
 const MAX_UTC_OFFSET_MINUTES = 14 * 60;
+/** Bounds the backtracking of the patterns. */
+const MAX_VALUE_LENGTH = 100;
 const UINT32_RANGE = 2 ** 32;
 export const E7_SCALE = 1e7;
 
@@ -13,12 +15,13 @@ const TIME_PATTERN =
   /^\s*(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d)(?::(\d\d)(?:[.,](\d+))?)?\s*(?:Z|UTC|([+-])(\d\d)(?::?(\d\d))?)?\s*$/i;
 /** Degree signs are skipped in whatever form an encoding left them. */
 const LAT_LNG_PATTERN = /^\s*(?:geo:)?([-+.\de]+)[^-+.,\d]*,\s*([-+.\de]+)/i;
+/** Tried first, because the pattern above would read `45,3°, 12,5°` as latitude 45, longitude 3. */
+const DECIMAL_COMMA_LAT_LNG_PATTERN = /^\s*(?:geo:)?([-+]?\d+,\d+)[^-+.,\d]*,\s*([-+]?\d+,\d+)/;
 
 /** Reads a number, or a string with one, including a decimal comma and exponent notation. */
 export function parseNumber(value: unknown): number | null {
   if (typeof value === 'string') {
-    // The length bounds the backtracking of the pattern.
-    if (value.length > 100 || !DECIMAL_PATTERN.test(value)) return null;
+    if (value.length > MAX_VALUE_LENGTH || !DECIMAL_PATTERN.test(value)) return null;
     return parseNumber(Number(value.replace(',', '.')));
   }
   return typeof value === 'number' && Number.isFinite(value) ? value : null;
@@ -43,12 +46,14 @@ export function parseE7(latitudeValue: unknown, longitudeValue: unknown): Coordi
 
 /** Reads `45.3°, -122.3°` and `geo:45.3,-122.3`. A third component is ignored. */
 export function parseLatLng(value: unknown): Coordinate | null {
-  const match = typeof value === 'string' ? LAT_LNG_PATTERN.exec(value.slice(0, 100)) : null;
+  if (typeof value !== 'string') return null;
+  const text = value.slice(0, MAX_VALUE_LENGTH);
+  const match = DECIMAL_COMMA_LAT_LNG_PATTERN.exec(text) ?? LAT_LNG_PATTERN.exec(text);
   return match === null ? null : parseDegrees(match[1], match[2]);
 }
 
 function matchTime(value: string): RegExpExecArray | null {
-  return TIME_PATTERN.exec(value.trim().slice(0, 100));
+  return TIME_PATTERN.exec(value.trim().slice(0, MAX_VALUE_LENGTH));
 }
 
 /** Returns the numeric suffix of an ISO 8601 time in minutes, or null for `Z` or none. */
