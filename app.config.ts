@@ -7,7 +7,9 @@ import { withoutFirebaseStartup } from './plugins/withoutFirebaseStartup';
 import { withoutMetricsTransport } from './plugins/withoutMetricsTransport';
 import { withPhotoPermissionRange } from './plugins/withPhotoPermissionRange';
 
-const { backendUrl, googleMapsApiKey, applicationId } = readBuildSettings(process.env);
+const { backendUrl, googleMapsApiKey, applicationId, easProjectId } = readBuildSettings(
+  process.env,
+);
 
 const ACCENT_COLOR = '#B5411D';
 const NOTIFICATION_ICON = './assets/notification-icon.png';
@@ -23,7 +25,11 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  extra: { backendUrl, hasMapsKey: googleMapsApiKey !== undefined },
+  extra: {
+    backendUrl,
+    hasMapsKey: googleMapsApiKey !== undefined,
+    eas: { projectId: easProjectId },
+  },
   ios: {
     bundleIdentifier: applicationId,
     infoPlist: {
@@ -47,7 +53,9 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
+    // The text is English only. Android would mirror it on a phone set to a right-to-left language.
+    ['expo-localization', { supportsRTL: false }],
     'expo-iap',
     [
       'expo-splash-screen',

@@ -4,6 +4,8 @@ export interface BuildSettings {
   /** Without it an Android build shows a fallback in place of each map. */
   googleMapsApiKey: string | undefined;
   applicationId: string;
+  /** Only EAS builds need it. `eas init` cannot write it into a TypeScript configuration. */
+  easProjectId: string | undefined;
 }
 
 /** Reads the build's environment variables. Only a development build accepts plain HTTP. */
@@ -22,5 +24,6 @@ export function readBuildSettings(env: Record<string, string | undefined>): Buil
     backendUrl,
     googleMapsApiKey: env.GOOGLE_MAPS_ANDROID_API_KEY || undefined,
     applicationId: env.APPLICATION_ID || 'app.locationjournal',
+    easProjectId: env.EAS_PROJECT_ID || undefined,
   };
 }

@@ -83,6 +83,10 @@ export async function checkAndroidProject(projectDirectory: string): Promise<voi
   assert.deepEqual(await listMergedPermissions(manifest), Object.keys(EXPECTED_PERMISSIONS));
   checkBackupExclusion(manifest, mainDirectory);
   checkTelemetryRemoval(manifest);
+  assert.equal(
+    AndroidConfig.Manifest.getMainApplicationOrThrow(manifest).$['android:supportsRtl'],
+    'false',
+  );
   assert.match(
     runExpoTool('autolinking', ['react-native-config', '--platform', 'android', '--json']),
     /react-native-ml-kit/,
