@@ -9,7 +9,11 @@ interface TextProps extends NativeTextProps {
 }
 
 /** Headlines are already large, so they scale less with the system text size. */
-const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.3, title: 1.5 };
+export const MAX_DISPLAY_FONT_SCALE = 1.3;
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: MAX_DISPLAY_FONT_SCALE,
+  title: 1.5,
+};
 export const MAX_FONT_SCALE = 2;
 
 const SECONDARY_VARIANTS: TextVariant[] = ['caption', 'overline'];

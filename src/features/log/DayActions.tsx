@@ -14,6 +14,7 @@ export function DayActions({ day, isToday }: { day: string; isToday: boolean }):
           label="Add entry"
           icon={Plus}
           size="small"
+          style={styles.action}
           onPress={() => router.navigate(`/composer?day=${day}`)}
         />
       )}
@@ -22,6 +23,7 @@ export function DayActions({ day, isToday }: { day: string; isToday: boolean }):
         icon={ClockPlus}
         variant={isToday ? 'text' : 'secondary'}
         size="small"
+        style={styles.action}
         onPress={() => router.navigate(`/add-stop?day=${day}`)}
       />
     </View>
@@ -29,5 +31,6 @@ export function DayActions({ day, isToday }: { day: string; isToday: boolean }):
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 8 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  action: { flexGrow: 1, flexShrink: 1 },
 });

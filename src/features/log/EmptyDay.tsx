@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import ClockPlus from 'lucide-react-native/icons/clock-plus';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
@@ -50,12 +51,24 @@ export function EmptyToday(): ReactNode {
   );
 }
 
-export function EmptyPastDay(): ReactNode {
+export function EmptyPastDay({ day }: { day: string }): ReactNode {
   return (
     <EmptyState
       illustration={<TrailIllustration />}
       title="Nothing recorded this day."
       message="Remember where you were? You can still write it down."
-    />
+    >
+      <Button
+        label="Add entry"
+        icon={Plus}
+        onPress={() => router.navigate(`/composer?day=${day}`)}
+      />
+      <Button
+        label="Add a past stop"
+        icon={ClockPlus}
+        variant="secondary"
+        onPress={() => router.navigate(`/add-stop?day=${day}`)}
+      />
+    </EmptyState>
   );
 }

@@ -39,15 +39,14 @@ export function LogDayView({
       <BackupReminderCard />
     </>
   );
-  const memories = isToday && <OnThisDayCard onSelectDay={onSelectDay} />;
+  const onThisDay = isToday && <OnThisDayCard onSelectDay={onSelectDay} />;
 
   if (rows.length === 0 && route.distanceMeters === 0) {
     return (
       <ScrollView contentContainerStyle={styles.emptyContent}>
         {notices}
-        {isToday ? <EmptyToday /> : <EmptyPastDay />}
-        {!isToday && <DayActions day={day} isToday={false} />}
-        {memories}
+        {isToday ? <EmptyToday /> : <EmptyPastDay day={day} />}
+        {onThisDay}
       </ScrollView>
     );
   }
@@ -71,7 +70,7 @@ export function LogDayView({
             </Text>
           )}
           <DayActions day={day} isToday={isToday} />
-          {memories}
+          {onThisDay}
         </View>
       }
     />

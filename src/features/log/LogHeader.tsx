@@ -2,16 +2,14 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { addDays } from '../../core/time/days';
 import { useFormatter, useToday } from '../../services/LocaleContext';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { MIN_TOUCH_SIZE, SCREEN_MARGIN } from '../../ui/theme';
+import { useHeadlineVariant } from '../../ui/useHeadlineVariant';
 import { JournalCalendarSheet } from '../calendar/JournalCalendarSheet';
-
-/** The average width of a character in the `display` style, in points. */
-const TITLE_CHARACTER_WIDTH = 18;
 
 interface LogHeaderProps {
   day: string;
@@ -24,14 +22,13 @@ export function LogHeader({ day, onSelectDay }: LogHeaderProps): ReactNode {
   const [isCalendarVisible, setIsCalendarVisible] = useState(false);
   const isRecent = day >= addDays(today, -1);
   const title = formatRelativeDay(day, day.slice(0, 4) === today.slice(0, 4) ? 'short' : 'date');
-  const titleWidth = useWindowDimensions().width - 2 * SCREEN_MARGIN - 3 * MIN_TOUCH_SIZE;
-  const isCompact = title.length * TITLE_CHARACTER_WIDTH > titleWidth;
+  const titleVariant = useHeadlineVariant(title, 3 * MIN_TOUCH_SIZE);
 
   return (
     <View style={styles.header}>
       <Text variant="overline">{formatDay(day, isRecent ? 'long' : 'weekdayName')}</Text>
       <View style={styles.titleRow}>
-        <Text variant={isCompact ? 'title' : 'display'} role="heading" style={styles.title}>
+        <Text variant={titleVariant} role="heading" style={styles.title}>
           {title}
         </Text>
         <IconButton

@@ -60,7 +60,7 @@ export function NowCard({ logDay, nowMs }: { logDay: LogDay; nowMs: number }): R
           style={styles.summary}
         >
           <View style={styles.titleRow}>
-            <Text variant="title" style={styles.title}>
+            <Text variant="title" numberOfLines={2} style={styles.title}>
               {stop?.displayName ?? (isRecording ? 'Moving' : 'Between stops')}
             </Text>
             {stop && <Chip label="Here now" variant="accent" size="small" />}

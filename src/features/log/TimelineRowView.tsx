@@ -38,7 +38,12 @@ function LegSummary({ leg }: { leg: RouteLeg }): ReactNode {
   const distance = formatDistance(leg.distanceMeters);
   const duration = formatDuration(leg.durationMs);
   return (
-    <View style={styles.leg}>
+    <View
+      accessible
+      role="group"
+      aria-label={`Travelled ${distance} in ${duration}`}
+      style={styles.leg}
+    >
       <Icon icon={Route} size={15} color="route" />
       <Text variant="label" color="route" style={styles.legLabel}>
         {distance} · {duration}

@@ -2,7 +2,7 @@ import type { ComponentType, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
 import { Cloud, House, Pin, Trail, Tree } from '../../ui/artworkShapes';
-import { useColors } from '../../ui/theme';
+import { DARK_COLORS, useColors } from '../../ui/theme';
 import type { OnboardingStep } from './onboardingPages';
 
 /** The hills extend far beyond the view box, so that they fill a frame of any proportions. */
@@ -13,12 +13,15 @@ const NEAR_HILL =
 const GROUND =
   'M-600 280C-400 262-200 292 0 276c120-24 250 22 390-10 200-30 400 20 600 10v30H-600z';
 
+/** The light theme's accent turns grey when it is translucent. */
+const SUN_COLOR = DARK_COLORS.accent;
+
 function Landscape(): ReactNode {
   const colors = useColors();
   return (
     <>
-      <Circle cx={300} cy={78} r={58} fill={colors.accent} opacity={0.08} />
-      <Circle cx={300} cy={78} r={42} fill={colors.accent} opacity={0.2} />
+      <Circle cx={300} cy={78} r={58} fill={SUN_COLOR} opacity={0.14} />
+      <Circle cx={300} cy={78} r={42} fill={SUN_COLOR} opacity={0.45} />
       <Cloud x={92} y={72} />
       <Cloud x={352} y={112} scale={0.65} />
       <Path d={FAR_HILL} fill={colors.routeContainer} />

@@ -56,7 +56,7 @@ export function OnboardingLayout({ step, onBack, children }: OnboardingLayoutPro
             <View key={index} style={[styles.dot, index === progressIndex && styles.currentDot]} />
           ))}
         </View>
-        {children}
+        <View style={styles.buttons}>{children}</View>
       </View>
     </Screen>
   );
@@ -78,8 +78,10 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.background,
   },
   title: { maxWidth: 270 },
-  footer: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 8, paddingBottom: 12, gap: 4 },
-  dots: { flexDirection: 'row', justifyContent: 'center', gap: 6, marginBottom: 12 },
+  footer: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 8, paddingBottom: 4 },
+  // The height of two buttons on every page, so that "Not now" never replaces "Continue".
+  buttons: { minHeight: 100, gap: 4 },
+  dots: { flexDirection: 'row', justifyContent: 'center', gap: 6, marginBottom: 16 },
   dot: { width: 6, height: 6, borderRadius: RADII.full, backgroundColor: colors.border },
   currentDot: { width: 20, backgroundColor: colors.accent },
 }));

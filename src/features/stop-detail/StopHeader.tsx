@@ -13,12 +13,13 @@ import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { createThemedStyles, MIN_TOUCH_SIZE, RADII, SCREEN_MARGIN } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { useHeadlineVariant } from '../../ui/useHeadlineVariant';
 import { StopMap } from '../map/StopMap';
 import type { StopSheetName } from './stopSheet';
 import { StopTimesCard } from './StopTimesCard';
 
-/** Longer names use the smaller headline. */
-const MAX_DISPLAY_NAME_LENGTH = 32;
+const PENCIL_SIZE = 18;
+const PENCIL_GAP = 10;
 
 interface StopHeaderProps {
   detail: StopDetail;
@@ -37,6 +38,7 @@ export function StopHeader({ detail, mapHeight, onOpenSheet }: StopHeaderProps):
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const formatter = useFormatter();
+  const nameVariant = useHeadlineVariant(stop.displayName, PENCIL_SIZE + PENCIL_GAP);
   const hasName = (stop.placeName ?? stop.street ?? stop.locality) !== null;
   const details = [formatAddress(stop), !hasName && 'No name yet'].filter(Boolean).join(' · ');
 
@@ -68,13 +70,10 @@ export function StopHeader({ detail, mapHeight, onOpenSheet }: StopHeaderProps):
           onPress={() => onOpenSheet('rename')}
           style={styles.nameRow}
         >
-          <Text
-            variant={stop.displayName.length > MAX_DISPLAY_NAME_LENGTH ? 'title' : 'display'}
-            style={styles.shrinkable}
-          >
+          <Text variant={nameVariant} style={styles.shrinkable}>
             {stop.displayName}
           </Text>
-          <Icon icon={Pencil} size={18} color="textSecondary" />
+          <Icon icon={Pencil} size={PENCIL_SIZE} color="textSecondary" />
         </Touchable>
         {details !== '' && <Text color="textSecondary">{details}</Text>}
         <View style={styles.times}>
@@ -95,7 +94,12 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.background,
   },
   dayRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 12 },
-  nameRow: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  nameRow: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: PENCIL_GAP,
+  },
   shrinkable: { flexShrink: 1 },
   times: { paddingTop: 16, paddingBottom: 4 },
 }));
