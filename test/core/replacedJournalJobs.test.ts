@@ -1,11 +1,11 @@
+import { commitRestore } from '../../src/core/backup/commitRestore';
+import { prepareRestore } from '../../src/core/backup/prepareRestore';
 import { listImportJobs, updateImportJob } from '../../src/core/import/importJobs';
 import { undoImport } from '../../src/core/import/undoImport';
 import { labelNextPhotos } from '../../src/core/labels/labelQueue';
 import { deleteAllData } from '../../src/core/storage/deleteAllData';
-import { HOUR_MS } from '../../src/core/time/durations';
-import { commitRestore } from '../../src/core/backup/commitRestore';
-import { prepareRestore } from '../../src/core/backup/prepareRestore';
 import { commitReplacement } from '../../src/core/storage/journalReplacement';
+import { HOUR_MS } from '../../src/core/time/durations';
 import {
   createBackupBytes,
   createBackupServices,
@@ -15,9 +15,11 @@ import {
   writePickedFile,
   type BackupServices,
 } from '../support/backups';
+import { listMediaFiles } from '../support/drafts';
 import { COORDINATE_A, insertEntryRow } from '../support/factories';
 import { createTimelineFile } from '../support/historyFiles';
 import { dumpJournal, importFiles } from '../support/historyImport';
+import { createPhoto, createPhotoServices, importLibrary } from '../support/photoImport';
 import { TEST_NOW_MS } from '../support/testJournal';
 
 const EMPTY_ROWS = { places: [], stops: [], entries: [], points: [] };
@@ -88,6 +90,25 @@ test('an import that was running during the backup is restored as failed', async
   await commitRestore(services, await stageBackup(services, await createBackupBytes(services)));
 
   expect(await listImportJobs(services.db)).toMatchObject([{ state: 'failed' }]);
+});
+
+test('a photo that is being copied during Delete all data leaves no file', async () => {
+  const services = createBackupServices();
+  const photoServices = createPhotoServices([createPhoto(0)], services);
+  const { createJpeg } = photoServices.imageProcessor;
+  jest
+    .spyOn(photoServices.imageProcessor, 'createJpeg')
+    .mockImplementationOnce(async (...parameters) => {
+      const jpegUri = await createJpeg(...parameters);
+      const jpegBytes = await services.fileStore.readBytes(jpegUri);
+      await deleteAllData(services);
+      await services.fileStore.writeBytes('cache/late.jpg', jpegBytes);
+      return services.fileStore.getUri('cache/late.jpg');
+    });
+
+  await expect(importLibrary(photoServices)).rejects.toThrow();
+
+  expect(await listMediaFiles(services)).toEqual([]);
 });
 
 test('a label that arrives after Delete all data is not stored', async () => {

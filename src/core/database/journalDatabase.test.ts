@@ -3,6 +3,7 @@ import { insertPointRow } from '../../../test/support/factories';
 import { createTestJournal } from '../../../test/support/testJournal';
 import { yieldToEventLoop } from '../async/yieldToEventLoop';
 import { getSettings, updateSettings } from '../settings/settings';
+import type { Db } from './database';
 
 function createObservedJournal() {
   const journal = createTestJournal();
@@ -40,10 +41,17 @@ test('a raw write notifies listeners', async () => {
   expect(listener).toHaveBeenCalledTimes(1);
 });
 
-test('a read and a write that changes no row notify nobody', async () => {
+test('a read notifies no listener', async () => {
   const { db, listener } = createObservedJournal();
 
   await getSettings(db);
+
+  expect(listener).not.toHaveBeenCalled();
+});
+
+test('a write that changes no row notifies no listener', async () => {
+  const { db, listener } = createObservedJournal();
+
   await db.deleteFrom('points').execute();
 
   expect(listener).not.toHaveBeenCalled();
@@ -58,16 +66,27 @@ test('an unsubscribed listener is not called', async () => {
   expect(listener).not.toHaveBeenCalled();
 });
 
-test('a failed transaction is rolled back and notifies nobody', async () => {
-  const { db, listener } = createObservedJournal();
-
+async function runFailingTransaction(db: Db) {
   const transaction = db.transaction().execute(async (trx) => {
     await updateSettings(trx, { stop_minutes: 9 });
-    throw new Error('Stop here.');
+    throw new Error('Injected fault.');
   });
+  await expect(transaction).rejects.toThrow('Injected fault.');
+}
 
-  await expect(transaction).rejects.toThrow('Stop here.');
+test('a failed transaction is rolled back', async () => {
+  const { db } = createTestJournal();
+
+  await runFailingTransaction(db);
+
   expect((await getSettings(db)).stop_minutes).toBe(5);
+});
+
+test('a failed transaction notifies no listener', async () => {
+  const { db, listener } = createObservedJournal();
+
+  await runFailingTransaction(db);
+
   expect(listener).not.toHaveBeenCalled();
 });
 

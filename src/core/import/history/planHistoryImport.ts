@@ -1,4 +1,4 @@
-import { getFirstImportDay } from '../../purchase/plusGates';
+import { getFirstAllowedDay } from '../../purchase/plusGates';
 import { getSettings } from '../../settings/settings';
 import { createTimeSlicer } from '../../storage/job';
 import { getToday } from '../../time/clock';
@@ -57,7 +57,7 @@ export async function planHistoryImport(
 ): Promise<HistoryPlan> {
   const yieldIfDue = createTimeSlicer(signal);
   const settings = await getSettings(db);
-  const firstDay = getFirstImportDay(getToday(clock), settings.plus_owned === 1);
+  const firstDay = getFirstAllowedDay(getToday(clock), settings.plus_owned === 1);
   const fromMs = firstDay === null ? 0 : toEpochMs(firstDay, 0, clock.getTimeZone());
   const visits = scan.visits.filter((visit) => visit.startMs >= fromMs);
 

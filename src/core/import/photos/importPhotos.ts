@@ -1,5 +1,6 @@
 import type { FileStore } from '../../files/fileStore';
 import { getMissingBytes } from '../../files/freeSpace';
+import { toStorePath } from '../../files/paths';
 import { storePhoto, type MediaDependencies, type StoredMedia } from '../../media/storeMedia';
 import { createTimeSlicer, type JobOptions } from '../../storage/job';
 import { runImportJob, type ImportResult } from '../importJobs';
@@ -42,6 +43,21 @@ async function copyPhoto(
   }
 }
 
+/** If the journal was replaced during the copy, no pending deletion covers these files. */
+async function deleteUnreferencedCopy(
+  { db, fileStore }: MediaDependencies,
+  { mediaPath, thumbnailPath }: StoredMedia,
+): Promise<void> {
+  const entry = await db
+    .selectFrom('entries')
+    .select('id')
+    .where('media_path', '=', mediaPath)
+    .executeTakeFirst();
+  if (entry !== undefined) return;
+  await fileStore.delete(toStorePath(mediaPath));
+  if (thumbnailPath !== null) await fileStore.delete(toStorePath(thumbnailPath));
+}
+
 /**
  * Copies the photos of `plan` and commits each on its own, so that a cancel, a failure or a kill
  * keeps what is done. To continue, or to retry photos, import a new plan of the same scan: it uses
@@ -69,7 +85,12 @@ export async function importPhotos(
           notCopiedCount += 1;
         } else {
           const nowMs = clock.getNowMs();
-          destination = await insertPhotoEntry(db, { jobId, photo, media, destination, nowMs });
+          try {
+            destination = await insertPhotoEntry(db, { jobId, photo, media, destination, nowMs });
+          } catch (error) {
+            await deleteUnreferencedCopy(dependencies, media);
+            throw error;
+          }
         }
         processedCount += 1;
         onProgress?.({ phase: 'importing', fraction: processedCount / plan.photos.length });

@@ -57,7 +57,7 @@ async function listJobPlaces(db: Db, jobIds: number[]): Promise<{ coordinate: Co
   return places.map(({ lat, lon }) => ({ coordinate: { latitude: lat, longitude: lon } }));
 }
 
-/** Works out what importing `scan` would add to the journal as it is. It writes nothing. */
+/** Computes what importing `scan` would add to the journal as it is. It writes nothing. */
 export async function planPhotoImport(
   db: Db,
   scan: PhotoScan,

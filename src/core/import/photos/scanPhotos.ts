@@ -1,6 +1,6 @@
 import type { Db } from '../../database/database';
 import { isValidCoordinate, type Coordinate } from '../../geo/coordinate';
-import { getFirstImportDay } from '../../purchase/plusGates';
+import { getFirstAllowedDay } from '../../purchase/plusGates';
 import { getSettings } from '../../settings/settings';
 import { createTimeSlicer, JobCancelledError, type JobOptions } from '../../storage/job';
 import { getToday, type Clock } from '../../time/clock';
@@ -48,7 +48,7 @@ interface ScanDependencies {
 }
 
 export function isRangeLocked(range: PhotoRange, today: string, isPlusOwned: boolean): boolean {
-  const firstDay = getFirstImportDay(today, isPlusOwned);
+  const firstDay = getFirstAllowedDay(today, isPlusOwned);
   return firstDay !== null && (range.fromDay === null || range.fromDay < firstDay);
 }
 
