@@ -28,10 +28,16 @@ export interface PlaceClusterIndex {
   listClusters(region: MapRegion, size: MapSize): PlaceCluster[];
 }
 
-type ZoomIndex = Supercluster<{ place: WorldPlace }>;
+/** Places that are too close together to be told apart at one zoom level. */
+interface Cell {
+  places: [WorldPlace, ...WorldPlace[]];
+}
+
+type ZoomIndex = Supercluster<Cell, { placeCount: number }>;
 
 export const MAX_MARKER_COUNT = 150;
 const CLUSTER_RADIUS_POINTS = 42;
+const CELL_SIZE_POINTS = 8;
 const MAX_ZOOM = 18;
 /** With whole levels, the radius on screen would double before the clusters split. */
 const ZOOM_STEP = 0.5;
@@ -52,47 +58,71 @@ function listClustersAtZoom(index: ZoomIndex, region: MapRegion, zoom: number): 
     Math.floor(zoom),
   );
   return features.map(({ geometry, properties }): PlaceCluster => {
-    if ('place' in properties) {
-      const { place } = properties;
-      return { kind: 'place', id: place.id, coordinate: place.coordinate, place };
-    }
     const [longitude = 0, latitude = 0] = geometry.coordinates;
+    const coordinate = { latitude, longitude };
+    const group = { kind: 'cluster', coordinate, canExpand: zoom < MAX_ZOOM } as const;
+    if ('places' in properties) {
+      const { places } = properties;
+      const [place] = places;
+      return places.length === 1
+        ? { kind: 'place', id: place.id, coordinate: place.coordinate, place }
+        : { ...group, id: `cell-${place.id}`, placeCount: places.length, listPlaces: () => places };
+    }
     return {
-      kind: 'cluster',
+      ...group,
       id: `cluster-${properties.cluster_id}`,
-      coordinate: { latitude, longitude },
-      placeCount: properties.point_count,
-      canExpand: zoom < MAX_ZOOM,
+      placeCount: properties.placeCount,
       listPlaces: () =>
-        index.getLeaves(properties.cluster_id, Infinity).map((leaf) => leaf.properties.place),
+        index.getLeaves(properties.cluster_id, Infinity).flatMap((leaf) => leaf.properties.places),
     };
   });
 }
 
-export function createPlaceClusterIndex(places: readonly WorldPlace[]): PlaceClusterIndex {
-  const features = places.map((place): PointFeature<{ place: WorldPlace }> => ({
-    type: 'Feature',
-    properties: { place },
-    geometry: {
-      type: 'Point',
-      coordinates: [place.coordinate.longitude, place.coordinate.latitude],
+/** Zoomed out, a city is a few cells, so the cost of clustering does not grow with its places. */
+function groupIntoCells(places: readonly WorldPlace[], zoom: number): PointFeature<Cell>[] {
+  const cellsPerDegree = (TILE_SIZE * 2 ** zoom) / (360 * CELL_SIZE_POINTS);
+  const columnCount = Math.ceil(360 * cellsPerDegree) + 1;
+  const cellsByKey = new Map<number, Cell>();
+  for (const place of places) {
+    const row = Math.floor((place.coordinate.latitude + 90) * cellsPerDegree);
+    const column = Math.floor((place.coordinate.longitude + 180) * cellsPerDegree);
+    const key = row * columnCount + column;
+    const cell = cellsByKey.get(key);
+    if (cell === undefined) cellsByKey.set(key, { places: [place] });
+    else cell.places.push(place);
+  }
+  return Array.from(cellsByKey.values(), (cell) => {
+    const { latitude, longitude } = cell.places[0].coordinate;
+    return {
+      type: 'Feature',
+      properties: cell,
+      geometry: { type: 'Point', coordinates: [longitude, latitude] },
+    };
+  });
+}
+
+function createZoomIndex(places: readonly WorldPlace[], zoom: number): ZoomIndex {
+  const level = Math.floor(zoom);
+  const index: ZoomIndex = new Supercluster({
+    radius: CLUSTER_RADIUS_POINTS,
+    extent: TILE_SIZE * 2 ** (zoom - level),
+    minZoom: level,
+    maxZoom: level,
+    map: (cell) => ({ placeCount: cell.places.length }),
+    reduce(total, { placeCount }) {
+      total.placeCount += placeCount;
     },
-  }));
+  });
+  return index.load(groupIntoCells(places, zoom));
+}
+
+export function createPlaceClusterIndex(places: readonly WorldPlace[]): PlaceClusterIndex {
   const indexesByZoom = new Map<number, ZoomIndex>();
 
   // Clustering every zoom level at once blocks an interpreter for about ten times as long.
   function getZoomIndex(zoom: number): ZoomIndex {
-    let index = indexesByZoom.get(zoom);
-    if (index === undefined) {
-      const level = Math.floor(zoom);
-      const options = { radius: CLUSTER_RADIUS_POINTS, extent: TILE_SIZE * 2 ** (zoom - level) };
-      index = new Supercluster<{ place: WorldPlace }>({
-        ...options,
-        minZoom: level,
-        maxZoom: level,
-      });
-      indexesByZoom.set(zoom, index.load(features));
-    }
+    const index = indexesByZoom.get(zoom) ?? createZoomIndex(places, zoom);
+    indexesByZoom.set(zoom, index);
     return index;
   }
 
