@@ -139,21 +139,21 @@ function moveTowards(from: Offset, to: Offset, fraction: number): Offset {
 }
 
 /** Adds time spent at `offset` to the centroid and to the cell that contains it. */
-function addToCell(cluster: Cluster, visit: Cell): void {
-  cluster.weightMs += visit.weightMs;
-  cluster.centroid = moveTowards(cluster.centroid, visit, visit.weightMs / cluster.weightMs);
-  cluster.lastMs = Math.max(cluster.lastMs, visit.lastMs);
+function addToCell(cluster: Cluster, sample: Cell): void {
+  cluster.weightMs += sample.weightMs;
+  cluster.centroid = moveTowards(cluster.centroid, sample, sample.weightMs / cluster.weightMs);
+  cluster.lastMs = Math.max(cluster.lastMs, sample.lastMs);
 
   const index = cluster.cells.findIndex(
-    (cell) => getOffsetDistanceMeters(cell, visit) <= CELL_RADIUS_METERS,
+    (cell) => getOffsetDistanceMeters(cell, sample) <= CELL_RADIUS_METERS,
   );
   const cell = cluster.cells[index];
   if (cell === undefined) {
-    cluster.lastCellIndex = cluster.cells.push(visit) - 1;
+    cluster.lastCellIndex = cluster.cells.push(sample) - 1;
     return;
   }
-  cell.weightMs += visit.weightMs;
-  cell.lastMs = Math.max(cell.lastMs, visit.lastMs);
+  cell.weightMs += sample.weightMs;
+  cell.lastMs = Math.max(cell.lastMs, sample.lastMs);
   cluster.lastCellIndex = index;
 }
 

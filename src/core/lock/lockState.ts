@@ -38,7 +38,7 @@ export function createLockState(visibility: AppVisibility): LockState {
   };
 }
 
-function lock(state: LockState): LockState {
+function toLockedState(state: LockState): LockState {
   // The prompt itself can send the app to the background, which must not cause another prompt.
   return { ...state, isLocked: true, isPromptDue: !state.isPromptOpen, lastOutcome: null };
 }
@@ -48,7 +48,7 @@ function changeVisibility(state: LockState, visibility: AppVisibility, nowMs: nu
   const nextState = { ...state, visibility, backgroundUnlockAtMs: null };
   const hasUnlockExpired =
     backgroundUnlockAtMs !== null && Math.abs(nowMs - backgroundUnlockAtMs) > MAX_RESUME_DELAY_MS;
-  return visibility === 'background' || hasUnlockExpired ? lock(nextState) : nextState;
+  return visibility === 'background' || hasUnlockExpired ? toLockedState(nextState) : nextState;
 }
 
 export function reduceLockState(state: LockState, event: LockEvent): LockState {

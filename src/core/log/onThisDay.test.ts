@@ -1,7 +1,7 @@
 import { insertEntryRow, insertStopRow } from '../../../test/support/factories';
 import { createTestJournal, TEST_DAY } from '../../../test/support/testJournal';
 import { HOUR_MS } from '../time/durations';
-import { listMemories } from './onThisDay';
+import { listAnniversaries } from './onThisDay';
 
 const LAST_YEAR_MS = Date.parse('2025-05-04T10:00:00Z');
 
@@ -10,7 +10,7 @@ test('earlier years with this date are listed latest first', async () => {
   await insertStopRow(db, { arrivedAtMs: Date.parse('2019-05-04T10:00:00Z') });
   await insertStopRow(db, { arrivedAtMs: LAST_YEAR_MS });
 
-  expect(await listMemories(db, TEST_DAY)).toMatchObject([{ yearsAgo: 1 }, { yearsAgo: 7 }]);
+  expect(await listAnniversaries(db, TEST_DAY)).toMatchObject([{ yearsAgo: 1 }, { yearsAgo: 7 }]);
 });
 
 test('today and other dates are not listed', async () => {
@@ -18,7 +18,7 @@ test('today and other dates are not listed', async () => {
   await insertStopRow(db);
   await insertStopRow(db, { arrivedAtMs: Date.parse('2025-05-05T10:00:00Z') });
 
-  expect(await listMemories(db, TEST_DAY)).toEqual([]);
+  expect(await listAnniversaries(db, TEST_DAY)).toEqual([]);
 });
 
 test('the stop with entries is preferred to a longer one', async () => {
@@ -30,7 +30,9 @@ test('the stop with entries is preferred to a longer one', async () => {
   const stop = await insertStopRow(db, { arrivedAtMs: LAST_YEAR_MS, place: { name: 'Beach' } });
   await insertEntryRow(db, { stop_id: stop.id, at: LAST_YEAR_MS });
 
-  expect(await listMemories(db, TEST_DAY)).toMatchObject([{ placeName: 'Beach', stopCount: 2 }]);
+  expect(await listAnniversaries(db, TEST_DAY)).toMatchObject([
+    { placeName: 'Beach', stopCount: 2 },
+  ]);
 });
 
 test('a day with only entries shows its note and photo', async () => {
@@ -38,7 +40,7 @@ test('a day with only entries shows its note and photo', async () => {
   await insertEntryRow(db, { at: LAST_YEAR_MS, text: 'On the train.' });
   await insertEntryRow(db, { at: LAST_YEAR_MS, type: 'photo', thumbnail_path: 'media/a.jpg' });
 
-  expect(await listMemories(db, TEST_DAY)).toMatchObject([
+  expect(await listAnniversaries(db, TEST_DAY)).toMatchObject([
     { placeName: null, note: 'On the train.', thumbnailPath: 'media/a.jpg' },
   ]);
 });

@@ -6,7 +6,7 @@ import { getDisplayName } from '../places/displayName';
 const FIRST_YEAR = 1990;
 const MAX_NOTE_LENGTH = 200;
 
-export interface Memory {
+export interface Anniversary {
   day: string;
   yearsAgo: number;
   stopCount: number;
@@ -18,7 +18,7 @@ export interface Memory {
   thumbnailPath: string | null;
 }
 
-type MemoryRow = Omit<Memory, 'yearsAgo' | 'placeName'> & {
+type AnniversaryRow = Omit<Anniversary, 'yearsAgo' | 'placeName'> & {
   name: string | null;
   street: string | null;
   lat: number | null;
@@ -26,13 +26,13 @@ type MemoryRow = Omit<Memory, 'yearsAgo' | 'placeName'> & {
 };
 
 /** Returns one summary for each earlier year that has this date recorded, latest first. */
-export async function listMemories(db: Db, today: string): Promise<Memory[]> {
+export async function listAnniversaries(db: Db, today: string): Promise<Anniversary[]> {
   const currentYear = Number(today.slice(0, 4));
   const days: string[] = [];
   for (let year = currentYear - 1; year >= FIRST_YEAR; year--) days.push(year + today.slice(4));
 
   // The main stop has the most entries. Otherwise it is the longest one that is not overnight.
-  const { rows } = await sql<MemoryRow>`
+  const { rows } = await sql<AnniversaryRow>`
     select days.value as day, name, street, locality, places.lat, places.lon,
       (select count(*) from stops where day = days.value) as stopCount,
       (select substr(text, 1, ${sql.lit(MAX_NOTE_LENGTH)}) from entries

@@ -20,10 +20,10 @@ export interface NamingQueue {
 export function createNamingQueue(dependencies: NamingDependencies): NamingQueue {
   let state: 'idle' | 'busy' | 'disconnected' | 'stopped' = 'idle';
   let timer: ReturnType<typeof setTimeout> | undefined;
-  /** The strongest call received since the current attempt began. */
+  /** A call received during the current attempt. `retry` takes precedence. */
   let queuedCall: 'wake' | 'retry' | null = null;
 
-  function schedule(callback: () => void, delayMs: number): void {
+  function setTimer(callback: () => void, delayMs: number): void {
     timer = setTimeout(callback, delayMs);
   }
 
@@ -43,12 +43,12 @@ export function createNamingQueue(dependencies: NamingDependencies): NamingQueue
         if (queuedCall !== null) startAttempt();
         return;
       case 'answered':
-        return schedule(startAttempt, REQUEST_INTERVAL_MS);
+        return setTimer(startAttempt, REQUEST_INTERVAL_MS);
       case 'refused':
-        return schedule(startAttempt, BACKOFF_MS);
+        return setTimer(startAttempt, BACKOFF_MS);
       case 'timeout':
       case 'unreachable':
-        return schedule(waitForConnection, REQUEST_INTERVAL_MS);
+        return setTimer(waitForConnection, REQUEST_INTERVAL_MS);
       case 'not_configured':
         state = 'stopped';
     }
@@ -57,7 +57,7 @@ export function createNamingQueue(dependencies: NamingDependencies): NamingQueue
   function waitForConnection(): void {
     if (queuedCall === 'retry') return startAttempt();
     state = 'disconnected';
-    schedule(startAttempt, BACKOFF_MS - REQUEST_INTERVAL_MS);
+    setTimer(startAttempt, BACKOFF_MS - REQUEST_INTERVAL_MS);
   }
 
   return {

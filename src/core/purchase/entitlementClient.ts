@@ -4,6 +4,7 @@ import {
   type EntitlementRequest,
   type EntitlementResponse,
 } from '../backend/apiSchemas';
+import { postToBackend } from '../backend/postToBackend';
 import { SECOND_MS } from '../time/durations';
 
 /** `unavailable`: a network failure, a timeout, or any response that is not a verdict. */
@@ -19,6 +20,7 @@ interface EntitlementClientOptions {
   timeoutMs?: number;
 }
 
+const ResponseBodySchema = v.pipe(v.string(), v.parseJson(), EntitlementResponseSchema);
 const DEFAULT_TIMEOUT_MS = 20 * SECOND_MS;
 
 export function createEntitlementClient({
@@ -28,21 +30,15 @@ export function createEntitlementClient({
   return {
     async verify({ platform, purchaseToken }) {
       if (!backendUrl) return 'unavailable';
-      const url = `${backendUrl.replace(/\/+$/, '')}/entitlement/verify`;
-      try {
-        const response = await fetch(url, {
-          method: 'POST',
-          headers: { 'content-type': 'application/json' },
-          body: JSON.stringify({ platform, purchaseToken }),
-          // A cookie would link the token to this phone's name lookups.
-          credentials: 'omit',
-          signal: AbortSignal.timeout(timeoutMs),
-        });
-        if (!response.ok) return 'unavailable';
-        return v.parse(EntitlementResponseSchema, await response.json()).status;
-      } catch {
-        return 'unavailable';
-      }
+      const response = await postToBackend({
+        backendUrl,
+        path: '/entitlement/verify',
+        body: { platform, purchaseToken },
+        timeoutMs,
+      });
+      if (response.outcome !== 'answered' || response.status !== 200) return 'unavailable';
+      const result = v.safeParse(ResponseBodySchema, response.body);
+      return result.success ? result.output.status : 'unavailable';
     },
   };
 }

@@ -11,12 +11,10 @@ export function canCreateEntryType(type: EntryType, isPlusOwned: boolean): boole
   return isPlusOwned || !PLUS_ENTRY_TYPES.includes(type);
 }
 
-/** Returns the earliest day that World shows, or null when there is no limit. */
-export function getFirstWorldDay(today: string, isPlusOwned: boolean): string | null {
-  return isPlusOwned ? null : addDays(today, -FREE_HISTORY_DAY_COUNT);
-}
-
-/** Returns the earliest day that an import may include, or null when there is no limit. */
-export function getFirstImportDay(today: string, isPlusOwned: boolean): string | null {
+/**
+ * Returns the earliest day that World shows and that an import may include,
+ * or null when there is no limit.
+ */
+export function getFirstAllowedDay(today: string, isPlusOwned: boolean): string | null {
   return isPlusOwned ? null : addDays(today, -FREE_HISTORY_DAY_COUNT);
 }

@@ -1,7 +1,7 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { listMemories, type Memory } from '../../core/log/onThisDay';
+import { listAnniversaries, type Anniversary } from '../../core/log/onThisDay';
 import { useFormatter, useToday } from '../../services/LocaleContext';
 import { useDb } from '../../services/ServicesContext';
 import { useJournalQuery } from '../../services/useJournalQuery';
@@ -13,9 +13,15 @@ import { Thumbnail } from '../entries/Thumbnail';
 
 const THUMBNAIL_SIZE = 76;
 
-function MemoryRow({ memory, onPress }: { memory: Memory; onPress: () => void }): ReactNode {
+function AnniversaryRow({
+  anniversary,
+  onPress,
+}: {
+  anniversary: Anniversary;
+  onPress: () => void;
+}): ReactNode {
   const { formatCount } = useFormatter();
-  const { yearsAgo, placeName, locality, note, stopCount, thumbnailPath } = memory;
+  const { yearsAgo, placeName, locality, note, stopCount, thumbnailPath } = anniversary;
   const context = [`${formatCount(yearsAgo, 'year')} ago`, locality !== placeName && locality];
   return (
     <Touchable onPress={onPress} style={styles.row}>
@@ -50,16 +56,20 @@ function MemoryRow({ memory, onPress }: { memory: Memory; onPress: () => void })
 export function OnThisDayCard({ onSelectDay }: { onSelectDay: (day: string) => void }): ReactNode {
   const db = useDb();
   const today = useToday();
-  const { data: memories = [] } = useJournalQuery({
-    queryKey: ['memories', today],
-    queryFn: () => listMemories(db, today),
+  const { data: anniversaries = [] } = useJournalQuery({
+    queryKey: ['anniversaries', today],
+    queryFn: () => listAnniversaries(db, today),
   });
 
-  if (memories.length === 0) return null;
+  if (anniversaries.length === 0) return null;
   return (
     <Section title="On this day">
-      {memories.map((memory) => (
-        <MemoryRow key={memory.day} memory={memory} onPress={() => onSelectDay(memory.day)} />
+      {anniversaries.map((anniversary) => (
+        <AnniversaryRow
+          key={anniversary.day}
+          anniversary={anniversary}
+          onPress={() => onSelectDay(anniversary.day)}
+        />
       ))}
     </Section>
   );

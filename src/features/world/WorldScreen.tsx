@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { getFirstWorldDay } from '../../core/purchase/plusGates';
+import { getFirstAllowedDay } from '../../core/purchase/plusGates';
 import { loadWorld } from '../../core/world/loadWorld';
 import { useToday } from '../../services/LocaleContext';
 import { useDb } from '../../services/ServicesContext';
@@ -14,7 +14,7 @@ import { WorldView } from './WorldView';
 function WorldContent(): ReactNode {
   const db = useDb();
   const { isPlusOwned } = usePlusGate();
-  const fromDay = getFirstWorldDay(useToday(), isPlusOwned);
+  const fromDay = getFirstAllowedDay(useToday(), isPlusOwned);
   const worldQuery = useJournalQuery({
     queryKey: ['world', fromDay],
     queryFn: () => loadWorld(db, fromDay),
