@@ -4,7 +4,14 @@ import { Platform } from 'react-native';
 import ReactNativeBlobUtil from 'react-native-blob-util';
 import type { FileStore } from '../core/files/fileStore';
 import { CACHE_DIRECTORY } from '../core/files/paths';
-import { fromFileUri, getParentPath, isFileUri, toAbsolutePath, toFileUri } from './storagePaths';
+import {
+  fromFileUri,
+  getIosTemporaryDirectory,
+  getParentPath,
+  isFileUri,
+  toAbsolutePath,
+  toFileUri,
+} from './storagePaths';
 
 /*
  * react-native-blob-util copies, renames, lists and deletes off the JS thread. expo-file-system
@@ -45,8 +52,8 @@ async function listIfPresent(absolutePath: string): Promise<string[]> {
 
 /** The directories in which libraries leave copies of the user's files. */
 function listTemporaryDirectories(): string[] {
-  const { CacheDir, DocumentDir } = fs.dirs;
-  return Platform.OS === 'ios' ? [CacheDir, `${getParentPath(DocumentDir)}/tmp`] : [CacheDir];
+  const { CacheDir } = fs.dirs;
+  return Platform.OS === 'ios' ? [CacheDir, getIosTemporaryDirectory()] : [CacheDir];
 }
 
 export function createPhoneFileStore(): FileStore {

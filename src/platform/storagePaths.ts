@@ -30,3 +30,7 @@ export function fromFileUri(uri: string): string {
 export function getParentPath(path: string): string {
   return path.slice(0, path.lastIndexOf('/'));
 }
+
+export function getIosTemporaryDirectory(): string {
+  return `${getParentPath(ReactNativeBlobUtil.fs.dirs.DocumentDir)}/tmp`;
+}
