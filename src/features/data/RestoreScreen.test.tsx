@@ -92,6 +92,8 @@ test('the right password opens the backup after a wrong one', async () => {
 
 test('a failed replacement is reported and changes nothing', async () => {
   const { services, originalContent } = await chooseBackup(await createSourceBackup());
+  // Preparing the backup also moves a directory, and must succeed.
+  await screen.findByText('Restore this backup?');
   jest.spyOn(services.fileStore, 'move').mockRejectedValueOnce(new Error('EIO'));
 
   await pressButton('Replace my journal');
