@@ -4,6 +4,10 @@ import {
   runTask,
   toLocationObject,
 } from '../support/mockLocationLibraries';
+import {
+  clearEvaluatedHeavyModules,
+  listEvaluatedHeavyModules,
+} from '../support/trackHeavyModules';
 import { render, screen, waitFor } from '@testing-library/react-native';
 import { getMockContext as mockGetRouteContext } from 'expo-router/testing-library';
 import React from 'react';
@@ -101,6 +105,21 @@ describe('without a React tree', () => {
     await runTask(LOCATION_UPDATES_TASK, { locations: points.map(toLocationObject) });
 
     expect(await listStopRanges(journal)).toEqual([[0, 30]]);
+  });
+
+  test('a location task evaluates the time zone rules, and no other large module', async () => {
+    await prepareRecordingPhone();
+    clearEvaluatedHeavyModules();
+    startProcess('background');
+    const modulesAtStart = listEvaluatedHeavyModules();
+    setMinute(30);
+
+    await runTask(LOCATION_UPDATES_TASK, {
+      locations: createStay(0, 30, 0, 2).map(toLocationObject),
+    });
+
+    expect(modulesAtStart).toEqual([]);
+    expect(listEvaluatedHeavyModules()).toEqual(['time zone rules']);
   });
 
   if (Platform.OS === 'ios') {

@@ -1,4 +1,7 @@
-import { listEvaluatedHeavyModules, runUntracked } from '../support/trackHeavyModules';
+import {
+  clearEvaluatedHeavyModules,
+  listEvaluatedHeavyModules,
+} from '../support/trackHeavyModules';
 import { screen, waitFor } from '@testing-library/react-native';
 import type * as JournalBuilder from '../../bench/data/buildJournal';
 import { NOW_MS } from '../../bench/data/journalSizes';
@@ -13,12 +16,13 @@ jest.mock('expo-localization', () => ({ getCalendars: () => [{ timeZone: 'Europe
 
 async function createRecordingPhone() {
   const directory = createTemporaryDirectory();
-  await runUntracked(() => {
+  await jest.isolateModulesAsync(() => {
     const { buildJournal } = jest.requireActual<typeof JournalBuilder>(
       '../../bench/data/buildJournal',
     );
     return buildJournal(directory, { seed: 1, dayCount: 2 });
   });
+  clearEvaluatedHeavyModules();
   const clock = {
     ...createFakeClock({ nowMs: NOW_MS, timeZone: 'Europe/Lisbon' }),
     ...createPhoneClock(),

@@ -27,8 +27,7 @@ export function listEvaluatedHeavyModules(): string[] {
   return [...mockEvaluatedNames];
 }
 
-/** Runs `operation` with its own copies of all modules, and does not count what it evaluates. */
-export async function runUntracked(operation: () => Promise<void>): Promise<void> {
-  await jest.isolateModulesAsync(operation);
+/** Call it after a set-up that ran in another module registry. */
+export function clearEvaluatedHeavyModules(): void {
   mockEvaluatedNames.clear();
 }
