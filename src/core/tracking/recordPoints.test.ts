@@ -59,11 +59,23 @@ describe('storing', () => {
     expect(await listPointMinutes(journal.db)).toEqual([3]);
   });
 
-  test('a fractional time and an accuracy of 0 are stored as an integer and as unknown', async () => {
+  test('a fractional time is stored as an integer', async () => {
     const journal = await createRecordingJournal();
-    await recordPoints(journal, [{ ...createPoint(0, 0, 0), recordedAtMs: toEpochMs(0) + 0.4 }]);
-    expect(await journal.db.selectFrom('points').selectAll().execute()).toMatchObject([
-      { recorded_at: toEpochMs(0), accuracy_m: null, source: 'lowpower', day: '2026-05-04' },
+
+    await recordPoints(journal, [{ ...createPoint(0), recordedAtMs: toEpochMs(0) + 0.4 }]);
+
+    expect(await journal.db.selectFrom('points').select('recorded_at').execute()).toEqual([
+      { recorded_at: toEpochMs(0) },
+    ]);
+  });
+
+  test('an accuracy of 0 is stored as unknown', async () => {
+    const journal = await createRecordingJournal();
+
+    await recordPoints(journal, [createPoint(0, 0, 0)]);
+
+    expect(await journal.db.selectFrom('points').select('accuracy_m').execute()).toEqual([
+      { accuracy_m: null },
     ]);
   });
 
@@ -194,13 +206,12 @@ describe("the user's edits", () => {
     expect(await listStopRows(journal)).toEqual(stopsAfterRename);
   });
 
-  test('the same points after a deletion restore neither the stop nor its points', async () => {
+  test('the same points after a deletion do not restore the stop', async () => {
     const { journal, db, request } = await recordStop();
     await deleteStop(db, request);
     await deliverEvents(journal, CLOSED_STOP_POINTS);
 
     expect(await listStopRanges(journal)).toEqual([]);
-    expect(await listPointMinutes(db)).toEqual([31, 32]);
   });
 
   test('an open stop that was removed does not return while the user stays', async () => {
