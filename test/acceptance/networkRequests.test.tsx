@@ -8,6 +8,7 @@ import { createHttpPlaceNamer } from '../../src/core/places/httpPlaceNamer';
 import { createEntitlementClient } from '../../src/core/purchase/entitlementClient';
 import { getSettings, updateSettings } from '../../src/core/settings/settings';
 import { createExpoPurchaseGate } from '../../src/platform/expoPurchaseGate';
+import { pressButton } from '../support/pressButton';
 import { createTestServices, renderApp } from '../support/renderApp';
 import { reopenApp } from '../support/setAppState';
 import { TEST_DAY } from '../support/testJournal';
@@ -93,10 +94,6 @@ async function createRecordedServices() {
   };
 }
 type Services = Awaited<ReturnType<typeof createRecordedServices>>;
-
-async function pressButton(name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function writeEntryWithPhoto({ mediaPicker }: Services) {
   mediaPicker.setNextResult({ artworks: ['dog'] });

@@ -15,15 +15,12 @@ import { createPhoneLocationTracker } from '../../src/platform/location/phoneLoc
 import { createPhonePermissions } from '../../src/platform/location/phonePermissions';
 import { EXIT_REGION_TASK, LOCATION_UPDATES_TASK } from '../../src/platform/location/taskNames';
 import { COORDINATE_A } from '../support/factories';
+import { pressButton } from '../support/pressButton';
 import { createTestServices, renderApp } from '../support/renderApp';
 import { setAppState } from '../support/setAppState';
 import { createPoint, listStopRanges, toEpochMs, type PointEvent } from '../support/traces';
 
 type Phone = Awaited<ReturnType<typeof createTestServices>>;
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 /** Installs the app over the phone adapters, completes Onboarding at 13:00, and leaves it. */
 async function installAndLeaveApp(): Promise<Phone> {

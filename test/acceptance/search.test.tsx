@@ -1,18 +1,10 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { saveEntry } from '../support/composer';
 import { insertStopRow } from '../support/factories';
+import { pressButton } from '../support/pressButton';
 import { createTestServices, renderApp } from '../support/renderApp';
 
 const ENTRY_TEXT = 'Sardines by the quay';
-
-async function pressButton(name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-}
-
-async function saveEntry() {
-  await waitFor(() => expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled());
-  await pressButton('Save');
-  await waitFor(() => expect(screen.queryByRole('button', { name: 'Save' })).toBeNull());
-}
 
 async function searchFor(text: string) {
   await fireEvent.press(await screen.findByLabelText(/^Search/));
