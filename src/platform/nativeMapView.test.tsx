@@ -82,6 +82,26 @@ test('the first region is shown at once and the next is animated', async () => {
   ]);
 });
 
+test('a move to the region in view is not animated', async () => {
+  await renderReadyMap();
+  const region = { ...REGION, latitudeDelta: 0.018 };
+  await fireEvent(getNativeMap(), 'regionChangeComplete', { nativeEvent: { region } });
+
+  await screen.rerender(createMap({ region: { ...REGION } }));
+
+  expect(animateToRegion).toHaveBeenNthCalledWith(2, REGION, 0);
+});
+
+test('a return to the same region after a pan is animated', async () => {
+  await renderReadyMap();
+  const nativeEvent = { region: OTHER_REGION };
+  await fireEvent(getNativeMap(), 'regionChangeComplete', { nativeEvent });
+
+  await screen.rerender(createMap({ region: { ...REGION } }));
+
+  expect(animateToRegion).toHaveBeenLastCalledWith(REGION, 450);
+});
+
 test('with Reduce Motion the map jumps to the next region', async () => {
   jest.mocked(useReducedMotion).mockReturnValue(true);
   await renderReadyMap();

@@ -12,6 +12,8 @@ import { createGoogleMapStyle } from './googleMapStyle';
 import { getMarkerKey, NativeLines, NativeMarker, NativePolygons } from './nativeMapOverlays';
 
 const MOVE_DURATION_MS = 450;
+/** Regions that differ by less than this fraction of their span look the same. */
+const REGION_TOLERANCE = 0.02;
 
 /** Android reports east minus west, which is negative across the antimeridian. */
 function toMapRegion({ latitude, longitude, latitudeDelta, longitudeDelta }: Region): MapRegion {
@@ -23,6 +25,18 @@ function toMapRegion({ latitude, longitude, latitudeDelta, longitudeDelta }: Reg
   };
 }
 
+/** The map fits a region by widening one of its spans, so the other one identifies the zoom. */
+function isShowingRegion(visibleRegion: MapRegion, region: MapRegion): boolean {
+  const isClose = (key: keyof MapRegion, span: number): boolean =>
+    Math.abs(visibleRegion[key] - region[key]) <= span * REGION_TOLERANCE;
+  const { latitudeDelta, longitudeDelta } = region;
+  return (
+    isClose('latitude', latitudeDelta) &&
+    isClose('longitude', longitudeDelta) &&
+    (isClose('latitudeDelta', latitudeDelta) || isClose('longitudeDelta', longitudeDelta))
+  );
+}
+
 function PlatformMap(props: MapViewProps): ReactNode {
   const { region, markers, lines, polygons, isStill = false, onRegionChange } = props;
   const { top = 0, bottom = 0 } = props.insets ?? {};
@@ -31,7 +45,8 @@ function PlatformMap(props: MapViewProps): ReactNode {
   const mapColors = useMapColors();
   const isMotionReduced = useReducedMotion();
   const mapRef = useRef<NativeMap>(null);
-  const hasMoved = useRef(false);
+  /** Null until the first move. */
+  const visibleRegionRef = useRef<MapRegion | null>(null);
   const [isReady, setIsReady] = useState(false);
   const [isLaidOut, setIsLaidOut] = useState(false);
 
@@ -39,9 +54,11 @@ function PlatformMap(props: MapViewProps): ReactNode {
     // Google Maps throws when it must fit a region before it has a size.
     if (!isReady || !isLaidOut) return;
     // The first move repeats `initialRegion`, which can be applied before the padding is.
-    const isAnimated = hasMoved.current && !isStill && !isMotionReduced;
+    const visibleRegion = visibleRegionRef.current ?? region;
+    // After an animation that moves nothing, iOS drops the region event of the user's next pan.
+    const isAnimated = !isShowingRegion(visibleRegion, region) && !isStill && !isMotionReduced;
     mapRef.current?.animateToRegion(region, isAnimated ? MOVE_DURATION_MS : 0);
-    hasMoved.current = true;
+    visibleRegionRef.current = region;
   }, [region, top, bottom, isReady, isLaidOut, isStill, isMotionReduced]);
 
   return (
@@ -71,7 +88,9 @@ function PlatformMap(props: MapViewProps): ReactNode {
       onMapReady={() => setIsReady(true)}
       onLayout={({ nativeEvent }) => setIsLaidOut(nativeEvent.layout.height > top + bottom)}
       onRegionChangeComplete={(nativeRegion) => {
-        if (hasMoved.current) onRegionChange?.(toMapRegion(nativeRegion));
+        if (visibleRegionRef.current === null) return;
+        visibleRegionRef.current = toMapRegion(nativeRegion);
+        onRegionChange?.(visibleRegionRef.current);
       }}
     >
       {polygons && <NativePolygons polygons={polygons} />}
