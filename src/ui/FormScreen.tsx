@@ -20,14 +20,20 @@ interface FormScreenProps {
 /** A pushed screen: back button, large title, scrolling content and a fixed footer. */
 export function FormScreen({ title, description, footer, children }: FormScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const { background } = useColors();
+  const { background, border } = useColors();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  // The heights can differ by a rounding error when the content fits.
+  const isScrollable = contentHeight > viewportHeight + 1;
 
   return (
     <Screen>
       <IconButton icon={ChevronLeft} label="Back" onPress={navigateBack} style={styles.back} />
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + SCREEN_MARGIN}
+        onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
@@ -43,7 +49,10 @@ export function FormScreen({ title, description, footer, children }: FormScreenP
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
           <View
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-            style={[styles.footer, { backgroundColor: background }]}
+            style={[
+              styles.footer,
+              { backgroundColor: background, borderTopColor: isScrollable ? border : background },
+            ]}
           >
             {footer}
           </View>
@@ -57,5 +66,5 @@ const styles = StyleSheet.create({
   back: { marginLeft: 6, marginTop: 4 },
   content: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 24, gap: 20 },
   titles: { gap: 4 },
-  footer: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: 12, gap: 8 },
+  footer: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: 12, borderTopWidth: 1, gap: 8 },
 });

@@ -14,7 +14,7 @@ test('a database that could not be opened opens on retry', async () => {
   const services = await createTestServices();
   const open = jest.fn().mockRejectedValue(new Error('disk I/O error'));
   await renderApp({ ...services, database: createJournalDatabase({ open }) });
-  await screen.findByText('Your journal could not be opened.');
+  await screen.findByText('Your journal could not be opened');
   open.mockImplementation(services.sqlite.open);
 
   await userEvent.press(screen.getByRole('button', { name: 'Try again' }));

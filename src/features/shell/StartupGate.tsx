@@ -24,7 +24,7 @@ export function StartupGate({ children }: { children: ReactNode }): ReactNode {
     return (
       <Screen>
         <ErrorState
-          title="Your journal could not be opened."
+          title="Your journal could not be opened"
           message="Nothing was deleted. Free some space on your phone, check for an app update, and try again. Do not remove the app: that would remove your journal too."
           onRetry={settingsQuery.refetch}
         />

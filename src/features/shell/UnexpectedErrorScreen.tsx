@@ -8,7 +8,7 @@ export function UnexpectedErrorScreen({ retry }: ErrorBoundaryProps): ReactNode 
   return (
     <Screen>
       <ErrorState
-        title="Something went wrong."
+        title="Something went wrong"
         message="Everything you saved is still in your journal, and nothing was sent anywhere."
         onRetry={retry}
       />

@@ -10,8 +10,8 @@ export function UnknownLinkScreen(): ReactNode {
     <Screen>
       <EmptyState
         illustration={<TrailIllustration />}
-        title="This link leads nowhere."
-        message="It does not match a page in your journal."
+        title="This link leads nowhere"
+        message="Other apps and web pages cannot open pages of your journal."
       >
         <Button label="Go to Log" onPress={() => router.dismissTo('/')} />
       </EmptyState>

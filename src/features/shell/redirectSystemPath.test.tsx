@@ -6,14 +6,23 @@ import { redirectSystemPath } from './redirectSystemPath';
 jest.dontMock('../../app/+native-intent');
 
 test.each(['locationjournal://add-stop', '/add-stop'])(
-  'the link %s starts the app on Log',
+  'the link %s is shown as unknown',
   async (url) => {
     await renderApp(await createTestServices(), url);
 
-    expect(await screen.findByLabelText('Choose a day')).toBeOnTheScreen();
+    expect(await screen.findByText('This link leads nowhere')).toBeOnTheScreen();
   },
 );
 
-test('a link to the running app has no destination', () => {
-  expect(redirectSystemPath({ initial: false })).toBeNull();
+test.each([
+  '/',
+  'locationjournal://',
+  'locationjournal:///',
+  'exp+private-location-journal://expo-development-client/?url=a',
+])('a launch with %s opens Log', (path) => {
+  expect(redirectSystemPath({ path, initial: true })).toBe('/');
+});
+
+test('a link without a page keeps the current screen', () => {
+  expect(redirectSystemPath({ path: 'locationjournal://', initial: false })).toBeNull();
 });
