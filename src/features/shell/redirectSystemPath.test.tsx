@@ -5,12 +5,16 @@ import { redirectSystemPath } from './redirectSystemPath';
 // `renderApp` replaces this route file.
 jest.dontMock('../../app/+native-intent');
 
-test.each(['locationjournal://add-stop', '/add-stop'])(
-  'the link %s is shown as unknown',
-  async (url) => {
-    await renderApp(await createTestServices(), url);
+test('a link to a page that writes is shown as unknown', async () => {
+  await renderApp(await createTestServices(), '/add-stop');
 
-    expect(await screen.findByText('This link leads nowhere')).toBeOnTheScreen();
+  expect(await screen.findByText('This link leads nowhere')).toBeOnTheScreen();
+});
+
+test.each(['locationjournal://add-stop', 'locationjournal:///add-stop?day=2026-05-04'])(
+  'the link %s does not reach its page',
+  (path) => {
+    expect(redirectSystemPath({ path, initial: false })).toBe('/unknown-link');
   },
 );
 
