@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { Switch, type StyleProp, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 import type { IconGlyph } from './Icon';
 import { ListRow } from './ListRow';
-import { LIGHT_COLORS, useColors } from './theme';
+import { Toggle } from './Toggle';
 
 interface SwitchRowProps {
   title: string;
@@ -15,19 +15,11 @@ interface SwitchRowProps {
 }
 
 export function SwitchRow({ isOn, onChange, isDisabled, ...rowProps }: SwitchRowProps): ReactNode {
-  const colors = useColors();
   return (
     <ListRow
       {...rowProps}
       trailing={
-        <Switch
-          aria-label={rowProps.title}
-          value={isOn}
-          onValueChange={onChange}
-          disabled={isDisabled}
-          trackColor={{ false: colors.textSecondary, true: colors.route }}
-          thumbColor={LIGHT_COLORS.surface}
-        />
+        <Toggle label={rowProps.title} isOn={isOn} onChange={onChange} isDisabled={isDisabled} />
       }
     />
   );

@@ -16,6 +16,8 @@ export const LIGHT_COLORS = {
   text: '#1F1B16',
   textSecondary: '#6B6358',
   border: '#E5DFD3',
+  /** The track of a toggle that is off. Its contrast with `surface` is at least 3:1. */
+  controlTrack: '#9A9184',
   accent: '#B5411D',
   onAccent: '#FFFFFF',
   accentContainer: '#FAE9E1',
@@ -38,6 +40,7 @@ export const DARK_COLORS: Colors = {
   text: '#F4EFE6',
   textSecondary: '#A89F92',
   border: '#35302A',
+  controlTrack: '#7A7166',
   accent: '#F28C63',
   onAccent: '#24110A',
   accentContainer: '#3A251C',

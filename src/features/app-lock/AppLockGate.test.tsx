@@ -17,8 +17,8 @@ async function createLockedServices(outcome: AuthenticationOutcome) {
   return services;
 }
 
-async function toggleAppLock(isOn: boolean) {
-  await fireEvent(await screen.findByLabelText('App lock'), 'valueChange', isOn);
+async function toggleAppLock() {
+  await fireEvent.press(await screen.findByLabelText('App lock'));
 }
 
 beforeEach(() => Object.assign(AppState, { currentState: 'active' }));
@@ -134,7 +134,7 @@ describe('the Settings switch', () => {
     const services = await createTestServices();
     await renderApp(services, '/settings');
 
-    await toggleAppLock(true);
+    await toggleAppLock();
 
     await waitFor(() => expect(services.deviceAuthenticator.isAppSwitcherProtected()).toBe(true));
     expect(services.deviceAuthenticator.getPromptCount()).toBe(1);
@@ -145,7 +145,7 @@ describe('the Settings switch', () => {
     services.deviceAuthenticator.setOutcome('no_passcode');
     await renderApp(services, '/settings');
 
-    await toggleAppLock(true);
+    await toggleAppLock();
 
     await screen.findByText('Set a passcode in your phone’s settings first.');
     expect((await getSettings(services.db)).app_lock_enabled).toBe(0);
@@ -157,7 +157,7 @@ describe('the Settings switch', () => {
     await screen.findByText('What leaves this phone');
     services.deviceAuthenticator.setOutcome('failed');
 
-    await toggleAppLock(false);
+    await toggleAppLock();
 
     await screen.findByText(/could not confirm/);
     expect((await getSettings(services.db)).app_lock_enabled).toBe(1);

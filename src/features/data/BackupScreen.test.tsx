@@ -18,7 +18,7 @@ async function openBackupScreen() {
 }
 
 async function enterPasswords(password: string, repeatedPassword: string) {
-  await fireEvent(await screen.findByLabelText('Protect with a password'), 'valueChange', true);
+  await fireEvent.press(await screen.findByLabelText('Protect with a password'));
   await fireEvent.changeText(screen.getByLabelText('Password'), password);
   await fireEvent.changeText(screen.getByLabelText('Repeat password'), repeatedPassword);
 }

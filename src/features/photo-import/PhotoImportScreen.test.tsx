@@ -114,7 +114,7 @@ test('the switch defers the lookups of the imported places', async () => {
   const { db } = await openScreen();
   await pressButton('Find photos');
 
-  await fireEvent(await screen.findByLabelText('Look up only when opened'), 'valueChange', true);
+  await fireEvent.press(await screen.findByLabelText('Look up only when opened'));
   await pressButton('Import 3 photos');
 
   await screen.findByText('Import complete');

@@ -16,7 +16,7 @@ test('the switch turns name lookups off', async () => {
   const services = await createTestServices();
   await renderApp(services, '/privacy');
 
-  await fireEvent(await screen.findByLabelText('Look up place names'), 'valueChange', false);
+  await fireEvent.press(await screen.findByLabelText('Look up place names'));
 
   await screen.findByText(/New places show their coordinates/);
   expect((await getSettings(services.db)).name_lookups_enabled).toBe(0);

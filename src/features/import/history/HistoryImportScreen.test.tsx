@@ -67,7 +67,7 @@ test('the lookup switch defers every lookup', async () => {
   await chooseFile(services);
   await screen.findByText('2 stops');
 
-  await fireEvent(screen.getByLabelText('Look up only when opened'), 'valueChange', true);
+  await fireEvent.press(screen.getByLabelText('Look up only when opened'));
   await pressButton('Import');
 
   await screen.findByText('Import complete');
