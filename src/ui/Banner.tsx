@@ -37,15 +37,16 @@ export function Banner({ icon, title, message, tone = 'accent', action }: Banner
 }
 
 const styles = StyleSheet.create({
-  // The action moves to its own line when the text would become too narrow.
   banner: {
+    paddingVertical: 14,
     borderRadius: 16,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
   },
-  content: { flexGrow: 1, flexBasis: 220, padding: 14, flexDirection: 'row', gap: 12 },
+  // An action that needs more than the remaining width moves to its own line.
+  content: { flexGrow: 1, flexBasis: '71%', paddingHorizontal: 14, flexDirection: 'row', gap: 12 },
   labels: { flex: 1, gap: 2 },
-  action: { paddingLeft: 0 },
+  action: { paddingLeft: 0, marginVertical: -6 },
 });

@@ -38,7 +38,11 @@ export function Chip(props: ChipProps): ReactNode {
         styles.pill,
         size === 'regular' && styles.regular,
         { backgroundColor: colors[palette.background] },
-        variant === 'floating' && { boxShadow: `0 2px 8px ${colors.shadow}` },
+        variant === 'floating' && {
+          borderWidth: 1,
+          borderColor: isSelected ? colors.text : colors.surfaceRaised,
+          boxShadow: `0 2px 8px ${colors.shadow}`,
+        },
       ]}
     >
       {icon && <Icon icon={icon} size={15} color={palette.icon} />}

@@ -8,6 +8,7 @@ import { navigateBack } from './navigateBack';
 import { Screen } from './Screen';
 import { Text } from './Text';
 import { SCREEN_MARGIN, useColors } from './theme';
+import { useScrollOverflow } from './useScrollOverflow';
 
 interface FormScreenProps {
   title: string;
@@ -22,18 +23,18 @@ export function FormScreen({ title, description, footer, children }: FormScreenP
   const insets = useSafeAreaInsets();
   const { background, border } = useColors();
   const [footerHeight, setFooterHeight] = useState(0);
-  const [viewportHeight, setViewportHeight] = useState(0);
-  const [contentHeight, setContentHeight] = useState(0);
-  // The heights can differ by a rounding error when the content fits.
-  const isScrollable = contentHeight > viewportHeight + 1;
+  const [isScrolled, setIsScrolled] = useState(false);
+  const { isOverflowing, scrollViewProps } = useScrollOverflow();
 
   return (
     <Screen>
       <IconButton icon={ChevronLeft} label="Back" onPress={navigateBack} style={styles.back} />
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + SCREEN_MARGIN}
-        onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
-        onContentSizeChange={(_width, height) => setContentHeight(height)}
+        {...scrollViewProps}
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
+        scrollEventThrottle={16}
+        style={[styles.scrollView, { borderTopColor: isScrolled ? border : background }]}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
@@ -51,7 +52,7 @@ export function FormScreen({ title, description, footer, children }: FormScreenP
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
             style={[
               styles.footer,
-              { backgroundColor: background, borderTopColor: isScrollable ? border : background },
+              { backgroundColor: background, borderTopColor: isOverflowing ? border : background },
             ]}
           >
             {footer}
@@ -64,6 +65,7 @@ export function FormScreen({ title, description, footer, children }: FormScreenP
 
 const styles = StyleSheet.create({
   back: { marginLeft: 6, marginTop: 4 },
+  scrollView: { borderTopWidth: 1 },
   content: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 24, gap: 20 },
   titles: { gap: 4 },
   footer: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: 12, borderTopWidth: 1, gap: 8 },

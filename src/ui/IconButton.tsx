@@ -41,6 +41,9 @@ const useStyles = createThemedStyles((colors) => ({
   },
   muted: { backgroundColor: colors.surfaceMuted },
   floating: {
+    // A shadow does not show on a dark map.
+    borderWidth: 1,
+    borderColor: colors.surfaceRaised,
     backgroundColor: colors.surface,
     boxShadow: `0 1px 3px ${colors.shadow}, 0 4px 14px ${colors.shadow}`,
   },

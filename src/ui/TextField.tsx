@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { ErrorText } from './ErrorText';
 import { MAX_FONT_SCALE, Text } from './Text';
@@ -12,6 +12,7 @@ interface TextFieldProps extends TextInputProps {
 export function TextField({ label, error, style, ...inputProps }: TextFieldProps): ReactNode {
   const colors = useColors();
   const styles = useStyles();
+  const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={styles.field}>
       <Text variant="label" color="textSecondary" aria-hidden>
@@ -23,7 +24,20 @@ export function TextField({ label, error, style, ...inputProps }: TextFieldProps
         selectionColor={colors.accent}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         {...inputProps}
-        style={[styles.input, Boolean(error) && styles.invalidInput, style]}
+        onFocus={(event) => {
+          setIsFocused(true);
+          inputProps.onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          inputProps.onBlur?.(event);
+        }}
+        style={[
+          styles.input,
+          isFocused && styles.focusedInput,
+          Boolean(error) && styles.invalidInput,
+          style,
+        ]}
       />
       {error ? <ErrorText message={error} /> : null}
     </View>
@@ -37,12 +51,16 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: 16,
     paddingVertical: 10,
     borderRadius: 16,
-    borderWidth: 1,
+    borderWidth: 1.5,
     borderColor: colors.surfaceMuted,
     backgroundColor: colors.surfaceMuted,
     color: colors.text,
     fontFamily: FONTS.sans,
     fontSize: 16,
+    // The border shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
+  focusedInput: { borderColor: colors.textSecondary },
   invalidInput: { borderColor: colors.danger },
 }));

@@ -3,13 +3,15 @@ import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { Pin, Trail } from './artworkShapes';
 import { useColors } from './theme';
+import { useIsWindowShort } from './useIsWindowShort';
 
 /** A dotted trail that leads to a pin, for empty states. */
 export function TrailIllustration(): ReactNode {
   const colors = useColors();
+  const scale = useIsWindowShort() ? 0.6 : 1;
   return (
     <View aria-hidden>
-      <Svg width={216} height={152} viewBox="0 0 216 152">
+      <Svg width={216 * scale} height={152 * scale} viewBox="0 0 216 152">
         <Circle cx={112} cy={76} r={74} fill={colors.surfaceMuted} />
         <Path
           d="M41 97c22-20 44-25 66-12s48 12 77-6a74 74 0 0 1-143 18z"

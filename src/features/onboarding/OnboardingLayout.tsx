@@ -9,6 +9,7 @@ import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { createThemedStyles, RADII, SCREEN_MARGIN } from '../../ui/theme';
+import { useScrollOverflow } from '../../ui/useScrollOverflow';
 import { OnboardingArtwork } from './OnboardingArtwork';
 import { ONBOARDING_PAGES, PROGRESS_STEP_COUNT, type OnboardingStep } from './onboardingPages';
 
@@ -22,12 +23,18 @@ interface OnboardingLayoutProps {
 export function OnboardingLayout({ step, onBack, children }: OnboardingLayoutProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { isOverflowing, scrollViewProps } = useScrollOverflow();
   const { title, banner, features, progressIndex } = ONBOARDING_PAGES[step];
 
   return (
     <Screen edges={['bottom']}>
       <View style={[styles.statusBar, { height: insets.top }]} />
-      <ScrollView key={step} bounces={false} contentContainerStyle={styles.scrollContent}>
+      <ScrollView
+        key={step}
+        {...scrollViewProps}
+        bounces={false}
+        contentContainerStyle={styles.scrollContent}
+      >
         <View style={styles.artwork}>
           <OnboardingArtwork step={step} />
           {onBack && (
@@ -45,7 +52,7 @@ export function OnboardingLayout({ step, onBack, children }: OnboardingLayoutPro
         </Animated.View>
       </ScrollView>
 
-      <View style={styles.footer}>
+      <View style={[styles.footer, isOverflowing && styles.dividedFooter]}>
         <View
           accessible
           role="img"
@@ -73,15 +80,22 @@ const useStyles = createThemedStyles((colors) => ({
     marginTop: -1,
     paddingHorizontal: 28,
     paddingTop: 8,
-    paddingBottom: 12,
+    paddingBottom: 16,
     gap: 18,
     backgroundColor: colors.background,
   },
   title: { maxWidth: 270 },
-  footer: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 8, paddingBottom: 4 },
+  footer: {
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: 12,
+    paddingBottom: 4,
+    borderTopWidth: 1,
+    borderTopColor: colors.background,
+  },
+  dividedFooter: { borderTopColor: colors.border },
   // The height of two buttons on every page, so that "Not now" never replaces "Continue".
   buttons: { minHeight: 100, gap: 4 },
-  dots: { flexDirection: 'row', justifyContent: 'center', gap: 6, marginBottom: 16 },
+  dots: { flexDirection: 'row', justifyContent: 'center', gap: 6, marginBottom: 12 },
   dot: { width: 6, height: 6, borderRadius: RADII.full, backgroundColor: colors.border },
   currentDot: { width: 20, backgroundColor: colors.accent },
 }));

@@ -81,7 +81,7 @@ export const ONBOARDING_PAGES: Record<OnboardingStep, OnboardingPage> = {
       },
       {
         icon: Signpost,
-        title: 'A name needs one coordinate',
+        title: 'Place names are looked up',
         description:
           'To name a new place, its coordinate is sent on its own, with no time or identifier. You can turn this off.',
       },
