@@ -1,4 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { COORDINATE_A, insertStopRow } from '../../../test/support/factories';
 import { pressButton } from '../../../test/support/pressButton';
 import { createTestServices, renderApp } from '../../../test/support/renderApp';
@@ -85,6 +86,37 @@ test('adds a past stop with the chosen times and name', async () => {
   await screen.findByRole('button', { name: 'Picnic, rename' });
   expect((await listAllStops(services.db))[0]).toMatchObject({ day: '2026-05-02' });
   expect((await listStopIntervals(services.db))[0]).toBe('15:00-16:00');
+});
+
+describe('closing with a typed name', () => {
+  async function closeWithTypedName() {
+    const services = await createTestServices();
+    await insertStopRow(services.db);
+    await renderApp(services, '/');
+    await act(() => router.navigate(`/add-stop?day=${TEST_DAY}`));
+    await pressButton('Choose times');
+    await fireEvent.changeText(await screen.findByLabelText('Name (optional)'), 'Picnic');
+    await pressButton('Close');
+    await waitFor(() => expect(screen.queryByText('When were you here?')).toBeNull());
+    await pressButton('Close');
+  }
+
+  test('keeps the name after Keep editing', async () => {
+    await closeWithTypedName();
+
+    await pressButton('Keep editing');
+    await pressButton('Choose times');
+
+    expect(await screen.findByLabelText('Name (optional)')).toHaveDisplayValue('Picnic');
+  });
+
+  test('closes the screen after Discard', async () => {
+    await closeWithTypedName();
+
+    await pressButton('Discard');
+
+    await waitFor(() => expect(screen.queryByText('Add a past stop')).toBeNull());
+  });
 });
 
 test('refuses a past stop that overlaps another', async () => {

@@ -1,3 +1,4 @@
+import { usePreventRemove } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import type { Coordinate } from '../../core/geo/coordinate';
 import { addPastStop, getPastStopTimeZone } from '../../core/stops/addPastStop';
@@ -5,6 +6,7 @@ import type { Stop } from '../../core/stops/stop';
 import { suggestPastStopTimes } from '../../core/stops/suggestPastStopTimes';
 import { useServices } from '../../services/ServicesContext';
 import { Button } from '../../ui/Button';
+import { ConfirmSheet } from '../../ui/ConfirmSheet';
 import { Sheet } from '../../ui/Sheet';
 import { TextField } from '../../ui/TextField';
 import { EditError } from '../stop-detail/EditError';
@@ -35,7 +37,12 @@ export function PastStopSheet(props: PastStopSheetProps): ReactNode {
   const [chosenTimes, setChosenTimes] = useState<{ arrivedAtMs?: number; departedAtMs?: number }>(
     {},
   );
+  // Close, the Android back button and "I’m here now" all leave without saving the name.
+  const [blockedExit, setBlockedExit] = useState<{ repeat: () => void } | null>(null);
+  const disablePrevention = usePreventRemove(name.trim() !== '', setBlockedExit);
   const edit = useStopEdit((stopId) => {
+    setName('');
+    disablePrevention();
     onClose();
     openAddedStop(stopId);
   });
@@ -53,36 +60,54 @@ export function PastStopSheet(props: PastStopSheetProps): ReactNode {
     edit.submit((db, nowMs) => addPastStop(db, { ...times, coordinate, name, nowMs }));
   }
 
+  function discardName(): void {
+    setName('');
+    setBlockedExit(null);
+    blockedExit?.repeat();
+  }
+
   return (
-    <Sheet
-      isVisible={isVisible}
-      title="When were you here?"
-      onClose={onClose}
-      footer={
-        <>
-          <EditError message={edit.errorMessage} />
-          <Button label="Save stop" isBusy={edit.isPending} onPress={saveStop} />
-        </>
-      }
-    >
-      <StopTimesFields
-        times={times}
-        onChange={(changes) => {
-          setChosenTimes({ ...chosenTimes, ...changes });
-          edit.clearError();
-        }}
+    <>
+      <Sheet
+        isVisible={isVisible}
+        title="When were you here?"
+        onClose={onClose}
+        footer={
+          <>
+            <EditError message={edit.errorMessage} />
+            <Button label="Save stop" isBusy={edit.isPending} onPress={saveStop} />
+          </>
+        }
+      >
+        <StopTimesFields
+          times={times}
+          onChange={(changes) => {
+            setChosenTimes({ ...chosenTimes, ...changes });
+            edit.clearError();
+          }}
+        />
+        <TextField
+          label="Name (optional)"
+          placeholder="Home, Work…"
+          value={name}
+          autoCapitalize="words"
+          returnKeyType="done"
+          onChangeText={(text) => {
+            setName(text);
+            edit.clearError();
+          }}
+        />
+      </Sheet>
+      <ConfirmSheet
+        isVisible={blockedExit !== null}
+        title="Discard the name?"
+        description="The name that you typed has not been saved."
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        isDestructive
+        onConfirm={discardName}
+        onCancel={() => setBlockedExit(null)}
       />
-      <TextField
-        label="Name (optional)"
-        placeholder="Home, Work…"
-        value={name}
-        autoCapitalize="words"
-        returnKeyType="done"
-        onChangeText={(text) => {
-          setName(text);
-          edit.clearError();
-        }}
-      />
-    </Sheet>
+    </>
   );
 }

@@ -49,6 +49,19 @@ export const states: ScreenState[] = [
     },
   },
   {
+    name: 'add-stop-discard',
+    async setUp(app) {
+      await app.open({ path: PAST_STOP_PATH });
+      await app.tap('Choose times');
+      const nameField = app.page.getByLabel('Name (optional)');
+      await nameField.fill('Picnic by the lake');
+      await app.tap('Close');
+      await nameField.waitFor({ state: 'detached' });
+      await app.tap('Close');
+      await app.waitForText('Discard the name?');
+    },
+  },
+  {
     name: 'add-stop-error',
     async setUp(app) {
       await app.open({ journal: 'empty' });
