@@ -32,5 +32,5 @@ export function DayActions({ day, isToday }: { day: string; isToday: boolean }):
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  action: { flexGrow: 1, flexShrink: 1 },
+  action: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 10 },
 });

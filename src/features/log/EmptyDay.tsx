@@ -19,7 +19,7 @@ function describeEmptyToday(problem: RecordingProblem | null): string {
   if (problem === 'denied' || problem === 'servicesDisabled') {
     return 'Add one by hand, or turn on location and stops will add themselves.';
   }
-  return 'Some may be missed until the setting above is changed. You can add them by hand.';
+  return 'Add one by hand, or change the setting above to catch them all.';
 }
 
 export function EmptyToday(): ReactNode {

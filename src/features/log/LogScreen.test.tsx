@@ -87,6 +87,37 @@ test('the calendar opens an earlier day', async () => {
   expect(await screen.findByText('Harbour Café')).toBeOnTheScreen();
 });
 
+test('the month grid announces the month that is shown', async () => {
+  await renderApp(await createTestServices());
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Choose a day' }));
+  await userEvent.press(await screen.findByRole('button', { name: /choose a month and year/ }));
+
+  expect(screen.getByRole('radio', { checked: true })).toHaveTextContent('May');
+});
+
+test('the map of an earlier day opens that day in Routes', async () => {
+  const services = await createTestServices();
+  await insertStopRow(services.db, { arrivedAtMs: TEST_NOW_MS - 2 * DAY_MS });
+  await renderApp(services, '/?day=2026-05-02');
+
+  await userEvent.press(
+    await screen.findByRole('button', { name: '1 stop. See this day on the map' }),
+  );
+
+  expect(await screen.findByLabelText('Stop 1, Harbour Café')).toBeOnTheScreen();
+});
+
+test('an earlier day without a position has no map', async () => {
+  const services = await createTestServices();
+  await insertEntryRow(services.db, { at: TEST_NOW_MS - 2 * DAY_MS, text: 'Stayed in bed' });
+
+  await renderApp(services, '/?day=2026-05-02');
+
+  await screen.findByText('Stayed in bed');
+  expect(screen.queryByRole('button', { name: /on the map/ })).toBeNull();
+});
+
 test('On this day opens the same date of an earlier year', async () => {
   const services = await createTestServices();
   await insertStopRow(services.db, { arrivedAtMs: TEST_NOW_MS - 365 * DAY_MS });

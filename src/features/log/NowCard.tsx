@@ -11,6 +11,7 @@ import { useFormatter } from '../../services/LocaleContext';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Chip } from '../../ui/Chip';
+import { joinPhrases } from '../../ui/joinPhrases';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { StopMap } from '../map/StopMap';
@@ -24,11 +25,11 @@ function describeCurrentStop(
   { formatDay, formatTime, formatDuration }: Formatter,
 ): string {
   const arrivalDay = stop.day === today ? '' : `${formatDay(stop.day, 'weekday')} `;
-  return [
+  return joinPhrases([
     `Since ${arrivalDay}${formatTime(stop.arrival)}`,
     formatDuration(getStopDurationMs(stop, nowMs)),
     describeVisitNumber(visitCount),
-  ].join(' · ');
+  ]);
 }
 
 function describeTravel(route: DayRoute, { formatTime, formatDistance }: Formatter): string {
@@ -106,5 +107,6 @@ const styles = StyleSheet.create({
   },
   title: { flexGrow: 1, flexShrink: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  action: { flexGrow: 1, flexShrink: 1 },
+  // With this padding, both buttons fit on one line of a 360-point screen.
+  action: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 10 },
 });

@@ -4,9 +4,9 @@ import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { Formatter } from '../../core/format/formatter';
-import type { Coordinate } from '../../core/geo/coordinate';
 import { getEnclosingRegion, isInRegion, type MapRegion } from '../../core/geo/mapRegion';
 import type { EntrySummary } from '../../core/routes/entrySummary';
+import { listRouteCoordinates } from '../../core/routes/listRouteCoordinates';
 import type { DayRoute } from '../../core/routes/loadDayRoute';
 import { getNextPinStop, groupStopsIntoPins } from '../../core/routes/stopPins';
 import type { Stop } from '../../core/stops/stop';
@@ -28,18 +28,10 @@ interface DayRouteViewProps {
   entrySummaries: Record<string, EntrySummary>;
 }
 
-const PANEL_HEADER_HEIGHT = 90;
+const PANEL_HEADER_HEIGHT = 92;
 const ROW_HEIGHT = 63;
 /** The half row shows that the list scrolls. */
 const MAX_COLLAPSED_ROW_COUNT = 3.5;
-
-function listRouteCoordinates({ stops, lines, endCoordinate }: DayRoute): Coordinate[] {
-  return [
-    ...stops.map(({ coordinate }) => coordinate),
-    ...lines.flatMap(({ coordinates }) => coordinates),
-    ...(endCoordinate ? [endCoordinate] : []),
-  ];
-}
 
 function listTotals(
   { stops, distanceMeters, movingDurationMs }: DayRoute,
