@@ -76,6 +76,17 @@ const BANNERS = {
   },
 } satisfies Record<string, ComponentProps<typeof Banner>>;
 
+const VIOLATION_TITLES: Record<LimitViolation, string> = {
+  empty: 'Nothing to save yet',
+  text_too_long: 'This entry is too long',
+  too_many_tags: 'Too many tags',
+  tag_too_long: 'That tag is too long',
+  too_many_photos: 'Too many photos',
+  video_too_long: 'That video is too long',
+  voice_too_long: 'That voice note is too long',
+  file_too_large: 'That file is too large',
+};
+
 export type Notice = keyof typeof BANNERS | { violation: LimitViolation };
 
 interface ComposerNoticeProps {
@@ -92,7 +103,7 @@ export function ComposerNotice({ notice, onRetryCopy }: ComposerNoticeProps): Re
       : {
           icon: CircleAlert,
           tone: 'danger',
-          title: 'That is over the limit',
+          title: VIOLATION_TITLES[notice.violation],
           message: getViolationMessage(notice.violation, formatter),
         };
   // `Banner` announces its own errors.

@@ -138,6 +138,17 @@ test.each(['/', '/composer'])('%s offers a draft from an earlier session', async
   expect(await screen.findByDisplayValue('Half a thought')).toBeOnTheScreen();
 });
 
+test('the excerpt of a long draft ends with a whole word', async () => {
+  const text = 'Window seat. Cardamom buns straight from the bakery oven.';
+  await storeDraft(services.db, buildDraft({ text }), TEST_NOW_MS);
+
+  await renderApp(services, '/composer');
+
+  expect(
+    await screen.findByText('“Window seat. Cardamom buns straight from the…”'),
+  ).toBeOnTheScreen();
+});
+
 test('a failed save keeps the text and says so', async () => {
   await renderApp(services, '/composer');
   await typeInto('Entry text', 'Window seat.');

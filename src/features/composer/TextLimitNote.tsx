@@ -4,7 +4,6 @@ import { countCharacters, MAX_TEXT_LENGTH } from '../../core/entries/entryLimits
 import { useFormatter } from '../../services/LocaleContext';
 import { Text } from '../../ui/Text';
 import { SCREEN_MARGIN, useColors } from '../../ui/theme';
-import { getViolationMessage } from './getViolationMessage';
 
 const COUNTER_THRESHOLD = MAX_TEXT_LENGTH - 500;
 
@@ -30,9 +29,7 @@ export function TextLimitNote({ text }: { text: string }): ReactNode {
         role={isOverLimit ? 'alert' : undefined}
         style={styles.message}
       >
-        {isOverLimit
-          ? getViolationMessage('text_too_long', formatter)
-          : 'Close to the length limit'}
+        {isOverLimit ? 'Too long. Shorten it to save.' : 'Close to the length limit'}
       </Text>
       <Text variant="label" color={color}>
         {formatter.formatNumber(characterCount)} / {formatter.formatNumber(MAX_TEXT_LENGTH)}
@@ -46,8 +43,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_MARGIN,
     paddingVertical: 10,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: 12,
+    columnGap: 12,
   },
-  message: { flex: 1 },
+  message: { flexGrow: 1, flexShrink: 1 },
 });

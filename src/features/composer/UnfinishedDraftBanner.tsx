@@ -7,7 +7,7 @@ import { useDb } from '../../services/ServicesContext';
 import { useJournalQuery } from '../../services/useJournalQuery';
 import { Banner } from '../../ui/Banner';
 
-const EXCERPT_LENGTH = 70;
+const EXCERPT_LENGTH = 50;
 const TYPE_DESCRIPTIONS: Record<EntryType, string> = {
   text: 'A note that was not saved',
   photo: 'Photos that were not saved',
@@ -19,8 +19,11 @@ const TYPE_DESCRIPTIONS: Record<EntryType, string> = {
 function describeDraft(draft: Draft): string {
   const characters = Array.from(draft.text.trim().replace(/\s+/g, ' '));
   if (characters.length === 0) return TYPE_DESCRIPTIONS[getDraftType(draft)];
-  const ellipsis = characters.length > EXCERPT_LENGTH ? '…' : '';
-  return `“${characters.slice(0, EXCERPT_LENGTH).join('').trimEnd()}${ellipsis}”`;
+  if (characters.length <= EXCERPT_LENGTH) return `“${characters.join('')}”`;
+  const lastSpaceIndex = characters.lastIndexOf(' ', EXCERPT_LENGTH);
+  const endIndex = lastSpaceIndex === -1 ? EXCERPT_LENGTH : lastSpaceIndex;
+  const excerpt = characters.slice(0, endIndex).join('');
+  return `“${excerpt.replace(/[,.;:]+$/, '')}…”`;
 }
 
 interface UnfinishedDraftBannerProps {

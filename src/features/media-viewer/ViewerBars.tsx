@@ -114,5 +114,5 @@ const styles = StyleSheet.create({
   },
   titles: { flex: 1, alignItems: 'center' },
   pager: { flexDirection: 'row', alignItems: 'center', gap: 4 },
-  caption: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: 8 },
+  caption: { marginHorizontal: SCREEN_MARGIN, marginVertical: 8 },
 });

@@ -42,7 +42,7 @@ export function RecordingHelpSheet(props: RecordingHelpSheetProps): ReactNode {
           (step, index) => (
             <View key={step} accessible style={styles.step}>
               <View style={styles.number}>
-                <Text variant="button" color="accent">
+                <Text variant="button" color="accent" maxFontSizeMultiplier={1.4}>
                   {index + 1}
                 </Text>
               </View>

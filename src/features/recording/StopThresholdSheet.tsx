@@ -2,15 +2,15 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Chip } from '../../ui/Chip';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
 import { IconButton } from '../../ui/IconButton';
+import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Text } from '../../ui/Text';
 import { useSheetDraft } from '../../ui/useSheetDraft';
 
 const MIN_STOP_MINUTES = 3;
 const MAX_STOP_MINUTES = 60;
-const PRESET_MINUTES = [5, 10, 20, 60];
+const PRESETS = [5, 10, 20, 60].map((minutes) => ({ value: minutes, label: `${minutes} min` }));
 
 interface StopThresholdSheetProps {
   isVisible: boolean;
@@ -61,25 +61,19 @@ export function StopThresholdSheet(props: StopThresholdSheetProps): ReactNode {
         <Text variant="caption" isCentered>
           {describeThreshold(minutes)}
         </Text>
-        <View role="radiogroup" aria-label="Common durations" style={styles.presets}>
-          {PRESET_MINUTES.map((preset) => (
-            <Chip
-              key={preset}
-              label={`${preset} min`}
-              role="radio"
-              isSelected={preset === minutes}
-              onPress={() => setMinutes(preset)}
-            />
-          ))}
-        </View>
+        <SegmentedControl
+          label="Common durations"
+          options={PRESETS}
+          value={minutes}
+          onChange={setMinutes}
+        />
       </View>
     </ConfirmSheet>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 8, paddingTop: 8 },
+  content: { gap: 12, paddingVertical: 8 },
   stepper: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   value: { flex: 1 },
-  presets: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 8 },
 });

@@ -37,7 +37,7 @@ export const PROBLEM_SUMMARIES: Record<RecordingProblem, ProblemSummary> = {
   approximate: {
     icon: Locate,
     title: 'Location is approximate',
-    message: 'It is too rough to notice stops.',
+    message: 'Stops need your precise location.',
     actionLabel: 'Change',
   },
   whileUsing: {

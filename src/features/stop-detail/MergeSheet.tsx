@@ -7,6 +7,7 @@ import type { Stop } from '../../core/stops/stop';
 import { useFormatter } from '../../services/LocaleContext';
 import { useNowMs } from '../../services/useClockValue';
 import { Button } from '../../ui/Button';
+import { joinPhrases } from '../../ui/joinPhrases';
 import { RadioCard, RadioCardGroup } from '../../ui/RadioCard';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
@@ -67,7 +68,7 @@ function MergeForm({ detail, onSaved }: { detail: StopDetail; onSaved: () => voi
         {options.map(({ label, other, distanceMeters }) => (
           <RadioCard
             key={other.id}
-            label={`${label} · ${formatter.formatDistance(distanceMeters)} away`}
+            label={joinPhrases([label, `${formatter.formatDistance(distanceMeters)} away`])}
             title={other.displayName}
             subtitle={formatStopSpan(formatter, other, stop.day)}
             isSelected={other.id === selectedStopId}

@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
   content: { paddingBottom: 24 },
   row: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 24 },
   continuationRow: { paddingTop: 6 },
-  empty: { paddingHorizontal: 56, paddingTop: 40, alignItems: 'center', gap: 4 },
+  empty: { paddingHorizontal: 56, paddingTop: 28, alignItems: 'center', gap: 4 },
   emptyTitle: { marginTop: 10 },
   tagSummary: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 28, gap: 10 },
 });

@@ -4,7 +4,6 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { getCountryName } from '../../core/geo/countryNames';
 import type { StopDetail } from '../../core/stops/loadStopDetail';
 import type { Stop } from '../../core/stops/stop';
 import { useFormatter } from '../../services/LocaleContext';
@@ -15,6 +14,7 @@ import { createThemedStyles, MIN_TOUCH_SIZE, RADII, SCREEN_MARGIN } from '../../
 import { Touchable } from '../../ui/Touchable';
 import { useHeadlineVariant } from '../../ui/useHeadlineVariant';
 import { StopMap } from '../map/StopMap';
+import { formatLocality } from '../world/formatLocality';
 import type { StopSheetName } from './stopSheet';
 import { StopTimesCard } from './StopTimesCard';
 
@@ -28,9 +28,13 @@ interface StopHeaderProps {
   onOpenSheet: (name: StopSheetName) => void;
 }
 
+/** Omits the part of the address that serves as the stop's name. */
 function formatAddress({ displayName, street, locality, countryCode }: Stop): string {
-  const parts = [street, locality, countryCode && getCountryName(countryCode)];
-  return [...new Set(parts)].filter((part) => part && part !== displayName).join(', ');
+  const region = formatLocality({
+    locality: locality === displayName ? null : locality,
+    countryCode,
+  });
+  return [street, region].filter((part) => part !== null && part !== displayName).join(', ');
 }
 
 export function StopHeader({ detail, mapHeight, onOpenSheet }: StopHeaderProps): ReactNode {

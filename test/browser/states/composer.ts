@@ -130,7 +130,7 @@ export const states: ScreenState[] = [
     name: 'composer-file-too-large',
     async setUp(app) {
       await addFile(app, 240_000_000);
-      await app.waitForText('That is over the limit');
+      await app.waitForText('That file is too large');
     },
   },
   {

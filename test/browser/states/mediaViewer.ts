@@ -1,16 +1,21 @@
-import { hideTable, lengthenJournalText, LONG_PLACE_NAME } from '../../support/previewJournal';
+import {
+  hideTable,
+  lengthenJournalText,
+  LONG_ENTRY_TEXT,
+  LONG_PLACE_NAME,
+} from '../../support/previewJournal';
 import type { PreviewPage } from '../PreviewPage';
 import type { ScreenState } from '../screenState';
 
+const CAPTION = 'Milo met the sea wind for the first time and had opinions.';
+
 /** Saves an entry through the composer and opens its first photo or its video. */
-async function openSavedMedia(app: PreviewPage, type: 'Photo' | 'Video') {
+async function openSavedMedia(app: PreviewPage, type: 'Photo' | 'Video', caption = CAPTION) {
   await app.open({ isPlusOwned: true, path: '/composer' });
   await app.tap(type);
   await app.tap('Choose from library');
   await app.getControl(type === 'Photo' ? 'Remove photo 3' : 'Remove video').waitFor();
-  await app.page
-    .getByLabel('Caption')
-    .fill('Milo met the sea wind for the first time and had opinions.');
+  await app.page.getByLabel('Caption').fill(caption);
   await app.tap('Save');
   await app.page.getByLabel('Caption').waitFor({ state: 'detached' });
   const entry = await app.page.evaluate(() =>
@@ -46,7 +51,7 @@ export const states: ScreenState[] = [
   {
     name: 'media-viewer-long-content',
     async setUp(app) {
-      await openSavedMedia(app, 'Photo');
+      await openSavedMedia(app, 'Photo', LONG_ENTRY_TEXT);
       await lengthenJournalText(app);
       await app.page.getByRole('heading', { name: LONG_PLACE_NAME }).waitFor();
     },
