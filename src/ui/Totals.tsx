@@ -7,6 +7,10 @@ export interface Total {
   label: string;
 }
 
+/** These limits keep the totals above a map's list on one line, which leaves room for the list. */
+const MAX_VALUE_FONT_SCALE = 1.3;
+const MAX_LABEL_FONT_SCALE = 1.4;
+
 /** `plural` defaults to `singular` followed by an s. */
 export function createCountTotal(
   { formatNumber }: { formatNumber(value: number): string },
@@ -17,7 +21,7 @@ export function createCountTotal(
   return { value: formatNumber(count), label: count === 1 ? singular : plural };
 }
 
-/** A row of large figures. It wraps when the text is large. */
+/** A row of large figures. It wraps when they do not fit. */
 export function Totals({ totals }: { totals: Total[] }): ReactNode {
   return (
     <View style={styles.row}>
@@ -29,8 +33,12 @@ export function Totals({ totals }: { totals: Total[] }): ReactNode {
           aria-label={`${value} ${label}`}
           style={styles.total}
         >
-          <Text variant="title">{value}</Text>
-          <Text variant="caption">{label}</Text>
+          <Text variant="title" maxFontSizeMultiplier={MAX_VALUE_FONT_SCALE}>
+            {value}
+          </Text>
+          <Text variant="caption" maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
+            {label}
+          </Text>
         </View>
       ))}
     </View>
@@ -38,6 +46,6 @@ export function Totals({ totals }: { totals: Total[] }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, rowGap: 4 },
-  total: { flexGrow: 1, minWidth: 52 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, rowGap: 8 },
+  total: { flexGrow: 1, minWidth: 40 },
 });

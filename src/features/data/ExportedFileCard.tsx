@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../ui/Card';
+import { joinPhrases } from '../../ui/joinPhrases';
 import { Text } from '../../ui/Text';
 import { ExportedFileArtwork } from './ExportedFileArtwork';
 
@@ -16,7 +17,7 @@ export function ExportedFileCard({
       <ExportedFileArtwork />
       <View style={styles.labels}>
         <Text variant="button">{path.slice(path.lastIndexOf('/') + 1)}</Text>
-        <Text variant="caption">{details.join(' · ')}</Text>
+        <Text variant="caption">{joinPhrases(details)}</Text>
       </View>
     </Card>
   );

@@ -78,7 +78,7 @@ const useStyles = createThemedStyles((colors) => ({
   bar: { flexDirection: 'row', height: 8, gap: 2, borderRadius: 4, overflow: 'hidden' },
   emptyBar: { backgroundColor: colors.surfaceMuted },
   segment: { minWidth: 4 },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, minHeight: 18 },
-  legendItem: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, rowGap: 2, minHeight: 18 },
+  legendItem: { minWidth: '45%', flexDirection: 'row', alignItems: 'center', gap: 6 },
   swatch: { width: 8, height: 8, borderRadius: 4 },
 }));

@@ -1,13 +1,14 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import type { DayRange } from '../../core/time/days';
 import { useFormatter } from '../../services/LocaleContext';
 import { Card } from '../../ui/Card';
 import { Chip } from '../../ui/Chip';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
+import { SCREEN_MARGIN } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { DayRangeSheet } from '../calendar/DayRangeSheet';
 import { getPastMonth } from './getPastMonth';
@@ -83,7 +84,12 @@ export function DayRangePicker<Range extends OpenDayRange>({
           onPress={() => openSheet('toDay')}
         />
       </Card>
-      <View style={styles.presets}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.presetBar}
+        contentContainerStyle={styles.presets}
+      >
         {presets.map((preset) => (
           <Chip
             role="radio"
@@ -95,7 +101,7 @@ export function DayRangePicker<Range extends OpenDayRange>({
             onPress={() => onChange(preset.range)}
           />
         ))}
-      </View>
+      </ScrollView>
       <DayRangeSheet
         isVisible={isSheetVisible}
         range={{ fromDay: fromDay ?? getPastMonth(toDay).fromDay, toDay }}
@@ -110,9 +116,10 @@ export function DayRangePicker<Range extends OpenDayRange>({
 const styles = StyleSheet.create({
   picker: { gap: 6, marginBottom: -6 },
   bounds: { flexDirection: 'row', alignItems: 'center' },
-  bound: { flex: 1, paddingHorizontal: 16, paddingVertical: 12, gap: 2 },
-  endBound: { alignItems: 'flex-end' },
+  bound: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 16, paddingVertical: 12, gap: 2 },
+  endBound: { flexShrink: 0, maxWidth: '50%', alignItems: 'flex-end' },
   value: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
   valueLabel: { flexShrink: 1 },
-  presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, rowGap: 4 },
+  presetBar: { marginHorizontal: -SCREEN_MARGIN },
+  presets: { paddingHorizontal: SCREEN_MARGIN, gap: 8 },
 });

@@ -13,7 +13,7 @@ export function ImportErrorScreen({ title, onRetry }: ImportErrorScreenProps): R
     <FormScreen title={title}>
       <ErrorState
         title="The import could not finish"
-        message="Check that this phone has free space, then try again. Nothing is added twice."
+        message="Check that this phone has free space, then try again."
         onRetry={onRetry}
       />
     </FormScreen>

@@ -45,7 +45,7 @@ function ResultMessage({
       <EmptyState
         icon={CirclePause}
         title={RESULT_TITLES.cancelled}
-        message={`${outcome} You can import the rest now or later. Nothing is added twice.`}
+        message={`${outcome} You can import the rest later, without duplicates.`}
       />
     );
   }
@@ -55,7 +55,7 @@ function ResultMessage({
         icon={CircleAlert}
         tone="danger"
         title={RESULT_TITLES.failed}
-        message={`${outcome} Check that this phone has free space, then try again. Nothing is added twice.`}
+        message={`${outcome} Check that this phone has free space, then try again.`}
       />
     );
   }
@@ -73,7 +73,7 @@ function ResultMessage({
     <EmptyState
       illustration={<TrailIllustration />}
       title={RESULT_TITLES.done}
-      message={`Added ${addedRows} to your journal.`}
+      message={`Added ${addedRows} to\u00a0your\u00a0journal.`}
     />
   );
 }
@@ -106,9 +106,6 @@ export function ImportResultScreen({
         />
       )}
       <Button label={isDone ? 'Done' : 'Close'} variant="secondary" onPress={navigateBack} />
-      {hasRows && (
-        <Button label="Undo this import" variant="text" onPress={() => setIsUndoVisible(true)} />
-      )}
     </>
   );
   return (
@@ -118,6 +115,14 @@ export function ImportResultScreen({
         addedRows={hasRows ? formatImportCounts(formatter, result) : null}
       />
       {children}
+      {hasRows && (
+        <Button
+          label="Undo this import"
+          variant="text"
+          size="small"
+          onPress={() => setIsUndoVisible(true)}
+        />
+      )}
       <UndoImportSheet
         isVisible={isUndoVisible}
         jobId={result.jobId}

@@ -9,6 +9,7 @@ import { FormScreen } from '../../ui/FormScreen';
 import { IconBadge } from '../../ui/IconBadge';
 import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
+import { JourneyArtwork } from './JourneyArtwork';
 import { PastImports } from './PastImports';
 import { PrivacyNote } from './PrivacyNote';
 
@@ -22,27 +23,28 @@ export function ImportScreen(): ReactNode {
       description="Fill in the days before you started this journal. Any import can be undone."
     >
       <Section footnote={isPlusOwned ? undefined : FREE_LIMIT_NOTE}>
+        <JourneyArtwork />
         <ListRow
           title="Photos"
-          subtitle="Build stops from where and when your photos were taken"
-          leading={<IconBadge icon={Images} size={48} />}
+          subtitle="Turn your pictures into stops"
+          leading={<IconBadge icon={Images} size={44} />}
           isEmphasized
           onPress={() => router.navigate('/import/photos')}
           style={styles.source}
         />
         <ListRow
           title="Location history"
-          subtitle="Google Maps Timeline, Google Takeout or GPX files"
-          leading={<IconBadge icon={Route} size={48} />}
+          subtitle="Google Maps Timeline or GPX"
+          leading={<IconBadge icon={Route} size={44} />}
           isEmphasized
           onPress={() => router.navigate('/import/history')}
           style={styles.source}
         />
       </Section>
       <PastImports />
-      <PrivacyNote>Photos and files are read on this phone only.</PrivacyNote>
+      <PrivacyNote>Photos and files stay on this phone.</PrivacyNote>
     </FormScreen>
   );
 }
 
-const styles = StyleSheet.create({ source: { paddingVertical: 16 } });
+const styles = StyleSheet.create({ source: { paddingVertical: 14 } });

@@ -19,7 +19,7 @@ export function LeaveJobGuard({ activity, onCancelJob }: LeaveJobGuardProps): Re
     <ConfirmSheet
       isVisible={isVisible}
       title={`Stop ${activity}?`}
-      description="This carries on only while you stay on this screen."
+      description="It can only finish while this screen is open."
       confirmLabel={`Stop ${activity}`}
       cancelLabel="Keep going"
       onConfirm={() => {

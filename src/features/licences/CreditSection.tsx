@@ -27,7 +27,7 @@ export function CreditSection({ title, credits }: { title: string; credits: Cred
           <View style={styles.links}>
             {credit.links.map(({ label, url }) => (
               <Touchable key={url} role="link" onPress={() => openLink(url)} style={styles.link}>
-                <Text variant="label" color="accent">
+                <Text variant="label" color="accent" numberOfLines={1} style={styles.linkLabel}>
                   {label}
                 </Text>
                 <Icon icon={ArrowUpRight} size={14} color="accent" />
@@ -44,5 +44,12 @@ const styles = StyleSheet.create({
   credit: { paddingHorizontal: 16, paddingVertical: 14, gap: 2 },
   linkedCredit: { paddingBottom: 0 },
   links: { marginTop: -4, flexDirection: 'row', flexWrap: 'wrap', columnGap: 16 },
-  link: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: 2 },
+  linkLabel: { flexShrink: 1 },
+  link: {
+    maxWidth: '100%',
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+  },
 });

@@ -18,7 +18,7 @@ export const DATA_CREDITS: Credit[] = [
   },
   {
     title: 'GeoNames',
-    description: 'City names from GeoNames, licensed under CC BY 4.0.',
+    description: 'City names from GeoNames, licensed under CC\u00a0BY\u00a04.0.',
     links: [
       { label: 'geonames.org', url: 'https://www.geonames.org' },
       { label: 'CC BY 4.0', url: 'https://creativecommons.org/licenses/by/4.0/' },

@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from '../../ui/Icon';
+import { joinPhrases } from '../../ui/joinPhrases';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { Thumbnail } from '../entries/Thumbnail';
@@ -31,7 +32,7 @@ export function MapListRow(props: MapListRowProps): ReactNode {
         <Text variant="heading" numberOfLines={2}>
           {title}
         </Text>
-        <Text variant="caption">{details.join(' · ')}</Text>
+        <Text variant="caption">{joinPhrases(details)}</Text>
       </View>
       {thumbnailPath !== null && <Thumbnail path={thumbnailPath} style={styles.thumbnail} />}
       <Icon icon={ChevronRight} size={18} color="textSecondary" />

@@ -11,6 +11,7 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 import { createThemedStyles, MIN_TOUCH_SIZE, RADII, SCREEN_MARGIN } from '../../ui/theme';
 import { useAndroidBack } from '../../ui/useAndroidBack';
+import { RowSeparator } from './RowSeparator';
 import type { PanelLayout } from './usePanelLayout';
 
 interface MapPanelProps {
@@ -80,6 +81,7 @@ export function MapPanel({
           </Pressable>
         </View>
       </GestureDetector>
+      <RowSeparator />
       <View style={styles.list}>{children}</View>
     </Animated.View>
   );
@@ -96,7 +98,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
     boxShadow: `0 -4px 20px ${colors.shadow}`,
   },
-  header: { paddingTop: 24, paddingBottom: 10, paddingHorizontal: SCREEN_MARGIN },
+  header: { paddingTop: 24, paddingBottom: 12, paddingHorizontal: SCREEN_MARGIN },
   handleButton: {
     position: 'absolute',
     top: 0,

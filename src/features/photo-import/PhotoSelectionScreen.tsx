@@ -67,7 +67,7 @@ export function PhotoSelectionScreen(props: PhotoSelectionScreenProps): ReactNod
   function renderScreen(content: ReactNode, footer?: ReactNode): ReactNode {
     return (
       <FormScreen title={PHOTO_IMPORT_TITLE} footer={footer}>
-        <PhotoRangePicker range={range} onChange={changeRange} />
+        {preview?.kind !== 'denied' && <PhotoRangePicker range={range} onChange={changeRange} />}
         {isAccessLimited && <LimitedAccessBanner onSelected={rescanSelection} />}
         {content}
         <PrivacyNote>Your photos stay on this phone.</PrivacyNote>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { Trail } from '../../ui/artworkShapes';
 import { useColors } from '../../ui/theme';
+import { useIsWindowShort } from '../../ui/useIsWindowShort';
 
 interface PrintProps {
   transform: string;
@@ -39,6 +40,8 @@ const STOPS = [
 /** Three prints above the stops of a dotted trail. */
 export function PhotoTrailArtwork(): ReactNode {
   const colors = useColors();
+  const isWindowShort = useIsWindowShort();
+  if (isWindowShort) return null;
   return (
     <View aria-hidden style={[styles.frame, { backgroundColor: colors.surfaceMuted }]}>
       <Svg width="100%" height="100%" viewBox="0 0 350 210" preserveAspectRatio="xMidYMid slice">

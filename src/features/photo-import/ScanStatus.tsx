@@ -17,7 +17,7 @@ export function IntroductionCard(): ReactNode {
       artwork={<PhotoTrailArtwork />}
       headline="Turn photos into stops"
       details={[
-        'Photos know where and when they were taken. Those from one visit become a stop in your journal. You see a preview before anything is added.',
+        'Photos from one visit become a stop in your journal. You see a preview before anything is added.',
       ]}
     />
   );
@@ -39,7 +39,7 @@ export function ScanningCard({ fraction }: { fraction: number }): ReactNode {
   return (
     <ImportSummaryCard
       artwork={<PhotoTrailArtwork />}
-      headline="Looking through your photos"
+      headline="Finding your photos"
       details={['Only the time and place of each photo are read.']}
     >
       <ProgressBar fraction={fraction} label={fraction < 1 ? 'Reading photos' : 'Finding stops'} />
@@ -52,7 +52,7 @@ export function AccessDeniedState(): ReactNode {
     <EmptyState
       icon={ImageOff}
       title="Photo access is off"
-      message="To build your timeline, the journal reads when and where your photos were taken. Allow access to photos in Settings, then try again."
+      message="Allow access in Settings, so that the app can read when and where your photos were taken."
     />
   );
 }
@@ -62,7 +62,7 @@ export function LocationsWithheldState(): ReactNode {
     <EmptyState
       icon={MapPinOff}
       title="No photo locations"
-      message="Your phone gave no location for any of these photos. Allow full access to photos in Settings, and check that your camera saves locations."
+      message="Allow full access to photos in Settings, and check that your camera saves locations."
     />
   );
 }

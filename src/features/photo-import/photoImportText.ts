@@ -1,6 +1,7 @@
 import type { Formatter } from '../../core/format/formatter';
 import type { PhotoPlan } from '../../core/import/photos/planPhotoImport';
 import { getPhotoDayRange } from '../../core/import/photos/scanPhotos';
+import { joinPhrases } from '../../ui/joinPhrases';
 
 export const PHOTO_IMPORT_TITLE = 'Import photos';
 
@@ -8,7 +9,7 @@ export const PHOTO_IMPORT_TITLE = 'Import photos';
 export function formatPlanHeadline({ formatCount }: Formatter, plan: PhotoPlan): string {
   const photos = formatCount(plan.photos.length, 'photo');
   const stopCount = plan.newStopCount + plan.joinedStopCount;
-  return stopCount === 0 ? photos : `${photos} → ${formatCount(stopCount, 'stop')}`;
+  return stopCount === 0 ? photos : joinPhrases([photos, formatCount(stopCount, 'stop')], '→');
 }
 
 /** `18 without a location and 6 already imported are skipped.`, or null when none is. */
@@ -32,7 +33,7 @@ function describeDaysAndSize(
   const range = getPhotoDayRange(plan.photos);
   if (range === null) return null;
   const days = [...new Set([range.fromDay, range.toDay])].map((day) => formatDay(day, 'short'));
-  return `${days.join(' – ')} · about ${formatBytes(plan.requiredBytes)}`;
+  return joinPhrases([joinPhrases(days, '–'), `about ${formatBytes(plan.requiredBytes)}`]);
 }
 
 export function listPlanDetails(formatter: Formatter, plan: PhotoPlan): string[] {

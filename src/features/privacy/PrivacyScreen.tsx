@@ -46,10 +46,10 @@ export function PrivacyScreen(): ReactNode {
     <FormScreen title="What leaves this phone">
       <View accessible style={styles.summary}>
         <Icon icon={ShieldCheck} color="route" size={28} />
-        <Text variant="title">Your journal stays here.</Text>
+        <Text variant="title">Your journal stays here</Text>
         <Text>
           Your timeline, notes, photos and recordings are never uploaded. There is no account, no
-          advertising and no analytics of ours. This is everything that is sent.
+          advertising and no analytics of ours. Everything that is sent is listed below.
         </Text>
       </View>
       <NameLookupSection />

@@ -46,7 +46,7 @@ export function PurchaseActions({ onClose }: { onClose: () => void }): ReactNode
     }
     return (
       <Button
-        label={runningOperation === 'buy' ? 'Completing your purchase…' : `Buy Plus · ${price}`}
+        label={runningOperation === 'buy' ? 'Buying Plus…' : `Buy Plus · ${price}`}
         isBusy={runningOperation === 'buy'}
         isDisabled={runningOperation === 'restore'}
         onPress={() => mutation.mutate('buy')}

@@ -20,7 +20,7 @@ const BANNERS: Record<PurchaseOutcome, ComponentProps<typeof Banner> | null> = {
   unverified: {
     icon: Clock,
     tone: 'route',
-    title: 'Your purchase could not be confirmed yet',
+    title: 'Purchase not confirmed yet',
     message: 'You will not pay twice. The app checks again each time you open it.',
   },
   refused: {

@@ -19,7 +19,7 @@ test('a purchase at the store’s price unlocks Plus', async () => {
 
 test.each([
   ['pending', 'Waiting for the store'],
-  ['unverified', 'Your purchase could not be confirmed yet'],
+  ['unverified', 'Purchase not confirmed yet'],
   ['refused', 'The purchase did not go through'],
   ['store_unreachable', 'The store could not be reached'],
 ] as const)('the outcome %s is explained', async (outcome, expectedText) => {
@@ -49,7 +49,7 @@ test('an unverified purchase unlocks Plus on a later foreground', async () => {
   services.purchaseGate.setBuyOutcome('unverified');
   await renderApp(services, '/purchase');
   await pressBuy();
-  await screen.findByText('Your purchase could not be confirmed yet');
+  await screen.findByText('Purchase not confirmed yet');
   services.purchaseGate.setOwned(true);
 
   await reopenApp();

@@ -11,6 +11,7 @@ import { FeatureRow } from '../../ui/FeatureRow';
 import { navigateBack } from '../../ui/navigateBack';
 import { SHEET_ANIMATION_MS, SheetPanel } from '../../ui/SheetPanel';
 import { Text } from '../../ui/Text';
+import { useIsWindowShort } from '../../ui/useIsWindowShort';
 import { PlusArtwork } from './PlusArtwork';
 import { PurchaseActions } from './PurchaseActions';
 
@@ -25,6 +26,7 @@ const PLUS_FEATURES = [
 export function PurchaseScreen(): ReactNode {
   const { closeWhenOwned } = useLocalSearchParams();
   const isOwned = useSettings().plus_owned === 1;
+  const isWindowShort = useIsWindowShort();
   const [isDismissed, setIsDismissed] = useState(false);
   const isClosing = isDismissed || (isOwned && closeWhenOwned === 'true');
   const dismiss = (): void => setIsDismissed(true);
@@ -46,14 +48,19 @@ export function PurchaseScreen(): ReactNode {
     >
       <View style={styles.header}>
         <PlusArtwork isOwned={isOwned} />
-        <Text variant="title" role="heading" isCentered style={styles.headline}>
+        <Text
+          variant="title"
+          role="heading"
+          isCentered
+          style={!isWindowShort && styles.largeHeadline}
+        >
           {isOwned ? 'Plus is yours' : 'Keep all of it, with\u00A0Plus'}
         </Text>
         <Text color="textSecondary" isCentered>
           {isOwned ? 'Thank you. There is nothing more to pay.' : 'Pay once. No subscription.'}
         </Text>
       </View>
-      <View style={styles.features}>
+      <View style={[styles.features, !isWindowShort && styles.spacedFeatures]}>
         {PLUS_FEATURES.map((feature) => (
           <FeatureRow key={feature.title} {...feature} tone={isOwned ? 'route' : 'accent'} />
         ))}
@@ -64,6 +71,7 @@ export function PurchaseScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   header: { gap: 4 },
-  headline: { marginTop: 4, fontSize: 31, lineHeight: 37 },
-  features: { paddingHorizontal: 8, paddingVertical: 8, gap: 18 },
+  largeHeadline: { marginTop: 4, fontSize: 31, lineHeight: 37 },
+  features: { gap: 10 },
+  spacedFeatures: { paddingHorizontal: 8, paddingVertical: 8, gap: 18 },
 });

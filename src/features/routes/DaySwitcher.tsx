@@ -69,7 +69,9 @@ const useStyles = createThemedStyles((colors) => ({
   pill: {
     width: '100%',
     maxWidth: 290,
-    padding: 2,
+    padding: 1,
+    borderWidth: 1,
+    borderColor: colors.surfaceRaised,
     flexDirection: 'row',
     borderRadius: RADII.full,
     backgroundColor: colors.surface,

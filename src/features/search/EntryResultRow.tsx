@@ -9,6 +9,7 @@ import type { SearchTerm } from '../../core/search/searchQuery';
 import { useFormatter } from '../../services/LocaleContext';
 import { Chip } from '../../ui/Chip';
 import { IconBadge } from '../../ui/IconBadge';
+import { joinPhrases } from '../../ui/joinPhrases';
 import { Text } from '../../ui/Text';
 import { RADII } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
@@ -66,7 +67,7 @@ export const EntryResultRow = memo(function EntryResultRow({
           <Text variant="button">{TYPE_NAMES[entry.type]}</Text>
         )}
         <Text variant="caption">
-          {[placeName, formatRelativeDay(entry.day, 'date')].filter(Boolean).join(' · ')}
+          {joinPhrases([placeName, formatRelativeDay(entry.day, 'date')].filter(Boolean))}
         </Text>
         {matchingTags.length > 0 && (
           <View style={styles.tags}>

@@ -13,7 +13,7 @@ export function GroupHeader({
 }): ReactNode {
   return (
     <View style={styles.header}>
-      <Text variant="overline" role="heading">
+      <Text variant="overline" role="heading" style={styles.title}>
         {title}
       </Text>
       {children}
@@ -29,4 +29,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
+  title: { paddingVertical: 12 },
 });

@@ -7,6 +7,7 @@ import type { SearchTerm } from '../../core/search/searchQuery';
 import { useFormatter } from '../../services/LocaleContext';
 import { Icon } from '../../ui/Icon';
 import { IconBadge } from '../../ui/IconBadge';
+import { joinPhrases } from '../../ui/joinPhrases';
 import { Touchable } from '../../ui/Touchable';
 import { HighlightedText } from './HighlightedText';
 import { openSearchResult } from './openSearchResult';
@@ -20,7 +21,10 @@ export function PlaceResultRow({
 }): ReactNode {
   const { formatCount, formatRelativeDay } = useFormatter();
   const locality = place.locality === place.displayName ? null : place.locality;
-  const visits = `${formatCount(place.visitCount, 'visit')} · ${formatRelativeDay(place.day, 'date')}`;
+  const visits = joinPhrases([
+    formatCount(place.visitCount, 'visit'),
+    formatRelativeDay(place.day, 'date'),
+  ]);
 
   return (
     <Touchable onPress={() => openSearchResult(place)} style={styles.row}>

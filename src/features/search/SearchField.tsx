@@ -5,8 +5,10 @@ import { TextInput, View } from 'react-native';
 import { MAX_QUERY_LENGTH } from '../../core/search/searchQuery';
 import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
-import { MAX_FONT_SCALE } from '../../ui/Text';
 import { createThemedStyles, FONTS, RADII, SCREEN_MARGIN, useColors } from '../../ui/theme';
+
+/** The placeholder does not fit at a larger scale. */
+const MAX_INPUT_FONT_SCALE = 1.6;
 
 export function SearchField({
   text,
@@ -31,8 +33,8 @@ export function SearchField({
         enterKeyHint="search"
         placeholderTextColor={colors.textSecondary}
         selectionColor={colors.accent}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        style={styles.input}
+        maxFontSizeMultiplier={MAX_INPUT_FONT_SCALE}
+        style={[styles.input, text !== '' && styles.clearableInput]}
       />
       <View style={styles.searchIcon}>
         <Icon icon={Search} color="textSecondary" />
@@ -54,7 +56,8 @@ const useStyles = createThemedStyles((colors) => ({
   field: { marginHorizontal: SCREEN_MARGIN, marginTop: 12, justifyContent: 'center' },
   input: {
     minHeight: 50,
-    paddingHorizontal: 48,
+    paddingLeft: 48,
+    paddingRight: 8,
     paddingVertical: 8,
     borderRadius: RADII.full,
     backgroundColor: colors.surfaceMuted,
@@ -63,6 +66,7 @@ const useStyles = createThemedStyles((colors) => ({
     fontSize: 17,
     outlineColor: colors.accent,
   },
+  clearableInput: { paddingRight: 48 },
   searchIcon: { position: 'absolute', left: 17, pointerEvents: 'none' },
   clearButton: { position: 'absolute', right: 4 },
 }));

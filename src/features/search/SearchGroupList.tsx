@@ -85,7 +85,7 @@ export function SearchGroupList({ query, group, onBack }: SearchGroupListProps):
     <>
       <View style={styles.header}>
         <IconButton icon={ChevronLeft} label="Back to all results" onPress={onBack} />
-        <Text variant="title" role="heading">
+        <Text variant="title" role="heading" style={styles.title}>
           {GROUP_TITLES[group]}
         </Text>
       </View>
@@ -95,7 +95,9 @@ export function SearchGroupList({ query, group, onBack }: SearchGroupListProps):
 }
 
 const styles = StyleSheet.create({
-  header: { paddingLeft: 6, flexDirection: 'row', alignItems: 'center' },
+  header: { paddingTop: 4, paddingLeft: 6, flexDirection: 'row', alignItems: 'center' },
+  // Newsreader sits high in its line box.
+  title: { marginTop: 4 },
   list: { paddingHorizontal: SCREEN_MARGIN - TILE_INSET, paddingBottom: 24 },
   card: { marginHorizontal: TILE_INSET, marginVertical: 5 },
   tile: { padding: TILE_INSET },

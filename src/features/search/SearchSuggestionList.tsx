@@ -73,7 +73,12 @@ export function SearchSuggestionList({
                 style={styles.tile}
               >
                 <Thumbnail path={thumbnailPath} style={styles.thumbnail} />
-                <Text variant="entry" numberOfLines={1} style={styles.label}>
+                <Text
+                  variant="entry"
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={1.3}
+                  style={styles.label}
+                >
                   {label}
                 </Text>
               </Touchable>

@@ -15,6 +15,7 @@ import { Text } from '../../ui/Text';
 import { createThemedStyles, RADII, SCREEN_MARGIN } from '../../ui/theme';
 import { createCountTotal, Totals } from '../../ui/Totals';
 import { Touchable } from '../../ui/Touchable';
+import { useHeadlineVariant } from '../../ui/useHeadlineVariant';
 import { Thumbnail } from '../entries/Thumbnail';
 import { StopMap } from '../map/StopMap';
 import { formatLocality } from './formatLocality';
@@ -66,6 +67,7 @@ export function PlaceHeader({ place }: { place: PlaceVisits }): ReactNode {
     () => visits.reduce((sum, visit) => sum + getVisitDurationMs(visit, nowMs), 0),
     [visits, nowMs],
   );
+  const nameVariant = useHeadlineVariant(place.displayName, 0);
   const locality = formatLocality(place);
   const [lastVisit] = visits;
   const firstVisit = visits.at(-1);
@@ -80,7 +82,7 @@ export function PlaceHeader({ place }: { place: PlaceVisits }): ReactNode {
       />
       <View style={styles.sheet}>
         <View style={styles.titles}>
-          <Text variant="display" role="heading" style={styles.name}>
+          <Text variant={nameVariant} role="heading">
             {place.displayName}
           </Text>
           {locality !== null && <Text color="textSecondary">{locality}</Text>}
@@ -112,7 +114,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.background,
   },
   titles: { paddingHorizontal: SCREEN_MARGIN, gap: 2 },
-  name: { fontSize: 32, lineHeight: 38 },
   card: { marginHorizontal: SCREEN_MARGIN, padding: 16, gap: 10 },
   date: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 12 },
   photos: { paddingHorizontal: SCREEN_MARGIN, gap: 8 },

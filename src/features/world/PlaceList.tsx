@@ -34,7 +34,7 @@ function listItems(places: WorldPlace[], region: MapRegion): PlaceListItem[] {
 
 function PlaceRow({ place }: { place: WorldPlace }): ReactNode {
   const { formatCount, formatDay } = useFormatter();
-  const lastMonth = `${formatDay(place.lastDay, 'monthName')}\u00a0${place.lastDay.slice(0, 4)}`;
+  const lastMonth = `${formatDay(place.lastDay, 'monthName')} ${place.lastDay.slice(0, 4)}`;
   return (
     <MapListRow
       title={place.displayName}
@@ -86,13 +86,17 @@ export function PlaceList({
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
-      contentContainerStyle={{ paddingBottom: bottomPadding, backgroundColor: colors.surface }}
+      contentContainerStyle={{
+        paddingTop: header === null ? 4 : 0,
+        paddingBottom: bottomPadding,
+        backgroundColor: colors.surface,
+      }}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: 4 },
+  header: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 12, paddingBottom: 2 },
   heading: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 12, paddingBottom: 4 },
   row: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: 8 },
   thumbnail: { width: PICTURE_SIZE, height: PICTURE_SIZE, borderRadius: RADII.photo },

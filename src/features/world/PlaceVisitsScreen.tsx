@@ -35,7 +35,7 @@ export function PlaceVisitsScreen(): ReactNode {
         <EmptyState
           icon={MapPinOff}
           title="This place is no longer in your journal"
-          message="Its visits were deleted, or moved to another place."
+          message="Its visits were deleted or moved."
         >
           <Button label="Go back" variant="secondary" onPress={navigateBack} />
         </EmptyState>

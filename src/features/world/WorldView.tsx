@@ -27,8 +27,8 @@ interface WorldViewProps {
   isPlusOwned: boolean;
 }
 
-const PANEL_HEIGHT = 158;
-const UPSELL_BAR_HEIGHT = 76;
+const PANEL_HEIGHT = 162;
+const UPSELL_BAR_HEIGHT = 80;
 /** Closer in, the 1:50m boundaries visibly miss the coast and the tint covers the whole map. */
 const MAX_TINT_ZOOM = 8;
 const MIN_CLUSTER_SPAN_METERS = 100;

@@ -40,7 +40,7 @@ export function MapUnavailable({ insets, isCompact = false }: MapUnavailableProp
             Map unavailable
           </Text>
           <Text variant="caption" isCentered>
-            This version of the app cannot show a map. Everything you recorded is in the list below.
+            Everything you recorded is in the list below.
           </Text>
         </View>
       )}

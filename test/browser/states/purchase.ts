@@ -48,11 +48,11 @@ export const states: ScreenState[] = [
       await openOffer(app);
       await pauseStore(app);
       await app.tap(/^Buy Plus/);
-      await app.waitForText('Completing your purchase…');
+      await app.waitForText('Buying Plus…');
     },
   },
   createOutcomeState('pending', 'Waiting for the store'),
-  createOutcomeState('unverified', 'could not be confirmed yet'),
+  createOutcomeState('unverified', 'not confirmed yet'),
   createOutcomeState('refused', 'did not go through'),
   createOutcomeState('owned', 'There is nothing more to pay'),
   {
