@@ -1,52 +1,19 @@
-import { COORDINATE_A } from '../../../test/support/factories';
 import {
-  createMarker,
-  createPoint,
-  createStay,
-  toEpochMs,
-  toMinuteRanges,
-  toPosition,
-} from '../../../test/support/traces';
+  B_METERS,
+  DAY,
+  detectRanges,
+  detectStops,
+  HOUR,
+  runDetector,
+} from '../../../test/support/detection';
+import { COORDINATE_A } from '../../../test/support/factories';
+import { createMarker, createPoint, createStay, toPosition } from '../../../test/support/traces';
 import { getDistanceMeters, offsetCoordinate } from '../geo/coordinate';
-import { applyObservation } from './detector';
-import { createDetectorState } from './detectorState';
-import { createImportDetector } from './importDetector';
-import type { Coverage, Observation } from './observation';
-import { listProvisionalStops } from './provisionalStops';
-
-const HOUR = 60;
-const DAY = 24 * HOUR;
-const B_METERS = 2000;
-
-interface Options {
-  coverage?: Coverage;
-  /** The default is the time of the last observation. */
-  nowMinute?: number;
-}
-
-function runDetector(observations: Observation[], coverage: Coverage = 'background') {
-  const state = createDetectorState(coverage, 5);
-  for (const observation of observations) applyObservation(state, observation);
-  return state;
-}
-
-function detectStops(observations: Observation[], { coverage, nowMinute }: Options = {}) {
-  const nowMs = nowMinute === undefined ? observations.at(-1)!.recordedAtMs : toEpochMs(nowMinute);
-  return listProvisionalStops(runDetector(observations, coverage), nowMs);
-}
-
-function detectRanges(observations: Observation[], options?: Options) {
-  return toMinuteRanges(detectStops(observations, options));
-}
 
 function createWalk(stepMinutes: number, metersPerSecond: number) {
   return Array.from({ length: Math.floor(90 / stepMinutes) }, (_, index) =>
     createPoint(index * stepMinutes, index * stepMinutes * 60 * metersPerSecond),
   );
-}
-
-function createConfiguration(minute: number, coverage: Coverage, stopMinutes = 5): Observation {
-  return { kind: 'configuration', recordedAtMs: toEpochMs(minute), coverage, stopMinutes };
 }
 
 describe('thresholds', () => {
@@ -110,84 +77,6 @@ describe('gaps', () => {
   test('an inaccurate point at night does not date the morning departure', () => {
     const points = [createPoint(0), createPoint(HOUR, 3000, 2000), createPoint(8 * HOUR, 600)];
     expect(detectRanges(points)).toEqual([[0, 8 * HOUR - 2]]);
-  });
-});
-
-describe('invalid points and outliers', () => {
-  test('a point 260 m away with 400 m accuracy does not split a night', () => {
-    const points = [createPoint(0), createPoint(150, 260, 400), createPoint(8 * HOUR)];
-    expect(detectRanges(points)).toEqual([[0, null]]);
-  });
-
-  test('a jump of 15 km and back does not split a stop', () => {
-    const points = [
-      createPoint(0),
-      createPoint(10),
-      createPoint(10.17, 15_000),
-      createPoint(10.33),
-    ];
-    expect(detectRanges(points)).toEqual([[0, null]]);
-  });
-
-  test('a jump of 15 km does not close the stop before it is confirmed', () => {
-    expect(detectRanges([...createStay(0, 10), createPoint(10.17, 15_000)])).toEqual([[0, null]]);
-  });
-
-  test('several outliers within 5 minutes do not split a stop', () => {
-    const points = [...createStay(0, 30), ...createStay(31, 33, 400), ...createStay(34, 60)];
-    expect(detectRanges(points)).toEqual([[0, null]]);
-  });
-
-  test.each([
-    ['a NaN latitude', { latitude: NaN }],
-    ['latitude 91', { latitude: 91 }],
-    ['(0, 0)', { latitude: 0, longitude: 0 }],
-    ['a negative accuracy', { accuracyMeters: -1 }],
-  ])('points with %s are ignored', (_, fields) => {
-    const invalidPoints = createStay(11, 30, B_METERS).map((point) => ({ ...point, ...fields }));
-    expect(detectRanges([...createStay(0, 10), ...invalidPoints])).toEqual([[0, null]]);
-  });
-});
-
-describe('mislocated fixes', () => {
-  const stay = createStay(0, 60, 0, 2);
-
-  test('three fixes 500 m away between fixes at the stop do not split it', () => {
-    const points = [...stay, ...createStay(62, 66, 500, 2), ...createStay(68, 80, 0, 2)];
-
-    expect(detectRanges(points)).toEqual([[0, null]]);
-  });
-
-  test('four fixes 500 m away are a stop', () => {
-    const points = [...stay, ...createStay(62, 68, 500, 2), ...createStay(70, 80, 0, 2)];
-
-    expect(detectRanges(points)).toHaveLength(3);
-  });
-
-  test('a fix that causes a region exit and is followed by hours of Doze is no stop', () => {
-    const falseExit = [createMarker('region_exit', 120), createPoint(120, 500)];
-
-    expect(detectRanges([...stay, ...falseExit, ...createStay(240, 244, 0, 2)])).toEqual([
-      [0, null],
-    ]);
-  });
-
-  test('a region exit and one fix are a stop if the phone is silent whenever it is still', () => {
-    const exit = [createMarker('region_exit', 120), createPoint(120, 500)];
-
-    expect(detectRanges([createPoint(0), ...exit, ...createStay(240, 246, 0, 6)])).toHaveLength(3);
-  });
-
-  test('a jump to a reported visit is a stop', () => {
-    const visit = createMarker('visit_arrival', 62, 500);
-
-    expect(detectRanges([...stay, visit, ...createStay(90, 100, 0, 2)])).toHaveLength(3);
-  });
-
-  test('fixes 200 m away with 180 m accuracy do not end a stop', () => {
-    const coarsePoints = [62, 64, 66, 68].map((minute) => createPoint(minute, 200, 180));
-
-    expect(detectRanges([...stay, ...coarsePoints, createPoint(70)])).toEqual([[0, null]]);
   });
 });
 
@@ -284,137 +173,5 @@ describe('the 12-hour rule', () => {
   test('a visit departure extends it', () => {
     const departure = createMarker('visit_departure', 2 * DAY);
     expect(detectRanges([createPoint(0), departure])).toEqual([[0, 2 * DAY]]);
-  });
-});
-
-describe('visits and region exits', () => {
-  const visit = [createMarker('visit_arrival', 0), createMarker('visit_departure', 40)];
-
-  test('a visit is placed at its coordinate and not at a coarse fix during it', () => {
-    const [stop] = detectStops([visit[0]!, createPoint(2, 80, 65)], { nowMinute: 60 });
-
-    expect(getDistanceMeters(stop!.coordinate, COORDINATE_A)).toBeLessThan(1);
-  });
-
-  test('a visit departure places a stop that had only a fix from the approach', () => {
-    const [stop] = detectStops([createPoint(0, 80, 65), visit[1]!]);
-
-    expect(getDistanceMeters(stop!.coordinate, COORDINATE_A)).toBeLessThan(1);
-  });
-
-  test('a visit that times out without later evidence lasts 15 minutes', () => {
-    expect(detectRanges([visit[0]!, createPoint(13 * HOUR, B_METERS)])).toEqual([[0, 15]]);
-  });
-
-  test('a visit two hours before a flight of 3,000 km is a stop', () => {
-    expect(detectRanges([visit[0]!, createPoint(6.5 * HOUR, 3_000_000)])).toEqual([[0, 53]]);
-  });
-
-  test('a visit departure overrides the estimate from the next point', () => {
-    expect(detectRanges([...visit, createPoint(55, 700)])).toEqual([[0, 40]]);
-  });
-
-  test('a single distant point during a visit is an outlier', () => {
-    expect(detectRanges([visit[0]!, createPoint(3, 400), visit[1]!])).toEqual([[0, 40]]);
-  });
-
-  test('two visits at one position with hours between them are two stops', () => {
-    const secondVisit = [createMarker('visit_arrival', 200), createMarker('visit_departure', 230)];
-    expect(detectRanges([...visit, ...secondVisit])).toEqual([
-      [0, 40],
-      [200, 230],
-    ]);
-  });
-
-  test('a region exit that a fix contradicts does not close the stop', () => {
-    const falseExit = [createMarker('region_exit', 30), createPoint(30.1, 20)];
-    expect(detectRanges([createPoint(0), ...falseExit])).toEqual([[0, null]]);
-  });
-
-  test('a region exit that is reported after a flight does not extend the stop', () => {
-    const landing = [createMarker('region_exit', 200), createPoint(200, 1_200_000)];
-    expect(detectRanges([...createStay(0, 40), ...landing])).toEqual([[0, 40]]);
-  });
-
-  test('a walk that is reported only by late region exits is no stop', () => {
-    const walk = [1, 2, 3, 4].flatMap((index) => [
-      createMarker('region_exit', index * 8, (index - 1) * 650),
-      createPoint(index * 8, index * 650),
-    ]);
-    expect(detectRanges([createPoint(0), ...walk])).toEqual([]);
-  });
-});
-
-describe('without background recording', () => {
-  test('opening the app at one position at 08:00 and at 20:00 is no 12-hour stop', () => {
-    const points = [createPoint(0), createPoint(12 * HOUR - 1)];
-    expect(detectRanges(points, { coverage: 'foreground' })).toEqual([]);
-  });
-
-  test('points while the app is open form a stop that ends at the last one', () => {
-    const options = { coverage: 'foreground', nowMinute: 60 } as const;
-    expect(detectRanges(createStay(0, 10, 0, 2), options)).toEqual([[0, 10]]);
-  });
-
-  test('turning recording off closes the open stop at that moment', () => {
-    expect(detectRanges([createPoint(0), createConfiguration(90, 'off')])).toEqual([[0, 90]]);
-  });
-
-  test('a period with recording off is not bridged', () => {
-    const observations = [
-      createPoint(0),
-      createConfiguration(30, 'off'),
-      createConfiguration(200, 'background'),
-    ];
-    expect(detectRanges([...observations, ...createStay(200, 210)])).toEqual([
-      [0, 30],
-      [200, null],
-    ]);
-  });
-});
-
-describe('a change of the stop threshold', () => {
-  test('a higher threshold keeps the current stop', () => {
-    expect(detectRanges([...createStay(0, 10), createConfiguration(10, 'background', 30)])).toEqual(
-      [[0, null]],
-    );
-  });
-
-  test('a higher threshold applies to the next stop', () => {
-    const observations = [
-      createConfiguration(0, 'background', 30),
-      ...createStay(1, 20),
-      createPoint(21, 600),
-    ];
-    expect(detectRanges(observations)).toEqual([]);
-  });
-
-  test('a lower threshold applies to the current position', () => {
-    expect(detectRanges([...createStay(0, 3), createConfiguration(3, 'background', 3)])).toEqual([
-      [0, null],
-    ]);
-  });
-});
-
-describe('imported files', () => {
-  function detectImportedRanges(points: ReturnType<typeof createStay>) {
-    const detector = createImportDetector(5);
-    return toMinuteRanges([...points.flatMap(detector.addPoint), ...detector.finish()]);
-  }
-
-  test('two hikes from one trailhead, six days apart, give no six-day stop', () => {
-    const createHike = (startMinute: number) =>
-      [0, 200, 400, 200, 0].map((meters, index) => createPoint(startMinute + index * 2.5, meters));
-    expect(detectImportedRanges([...createHike(0), ...createHike(6 * DAY)])).toEqual([]);
-  });
-
-  test('a gap under 12 hours counts as staying', () => {
-    expect(detectImportedRanges([createPoint(0), createPoint(120, 600)])).toEqual([[0, 118]]);
-  });
-
-  test('a stop is returned before the input ends', () => {
-    const detector = createImportDetector(5);
-    const points = [...createStay(0, 10), createPoint(17, 5000), createPoint(18, 6000)];
-    expect(toMinuteRanges(points.flatMap(detector.addPoint))).toEqual([[0, 10]]);
   });
 });
