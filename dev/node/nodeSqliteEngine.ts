@@ -7,17 +7,17 @@ const MAX_CACHED_STATEMENT_COUNT = 100;
 
 /**
  * better-sqlite3 cannot finalize a statement, so the garbage collector frees thousands of them in
- * one pause, which the phone's adapter does not have. Writes are reused, since their triggers make
- * them large. Reads are prepared on each call, as on the phone, so that benchmarks include that.
+ * one pause, which the phone's adapter does not have. The statements that jobs repeat are therefore
+ * reused. A screen's reads are prepared on each call, as on the phone, so benchmarks include that.
  */
 function createPreparer(
   connection: BetterSqlite.Database,
 ): (sql: string) => BetterSqlite.Statement {
-  const writesBySql = new Map<string, BetterSqlite.Statement>();
+  const statementsBySql = new Map<string, BetterSqlite.Statement>();
   return (sql) => {
-    const statement = writesBySql.get(sql) ?? connection.prepare(sql);
-    if (writesBySql.size === MAX_CACHED_STATEMENT_COUNT) writesBySql.clear();
-    if (!statement.readonly) writesBySql.set(sql, statement);
+    const statement = statementsBySql.get(sql) ?? connection.prepare(sql);
+    if (statementsBySql.size === MAX_CACHED_STATEMENT_COUNT) statementsBySql.clear();
+    if (!statement.readonly || connection.inTransaction) statementsBySql.set(sql, statement);
     return statement;
   };
 }
