@@ -12,7 +12,7 @@ export const ENTRY_SUMMARY_COLUMNS = [
   sql<number>`(select count(*) from entries where stop_id = stops.id)`.as('entryCount'),
   sql<string | null>`(
     select thumbnail_path from entries
-    where stop_id = stops.id and thumbnail_path is not null order by at limit 1
+    where stop_id = stops.id and thumbnail_path is not null order by at, rowid limit 1
   )`.as('thumbnailPath'),
 ] as const;
 

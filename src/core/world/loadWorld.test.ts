@@ -127,3 +127,13 @@ describe('loadPlaceVisits', () => {
     expect(await loadPlaceVisits(db, 'unknown')).toBeNull();
   });
 });
+
+test('a visit shows the first of the photos that were saved together', async () => {
+  const stop = await insertStopRow(db);
+  await insertEntryRow(db, { stop_id: stop.id, type: 'photo', thumbnail_path: 'media/z.jpg' });
+  await insertEntryRow(db, { stop_id: stop.id, type: 'photo', thumbnail_path: 'media/a.jpg' });
+
+  const placeVisits = await loadPlaceVisits(db, stop.place_id);
+
+  expect(placeVisits?.visits[0]?.thumbnailPath).toBe('media/z.jpg');
+});
