@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { Pin, Trail } from '../../ui/artworkShapes';
+import { CheckBadgeShape } from '../../ui/CheckBadgeShape';
 import { useColors } from '../../ui/theme';
 
 const PAGE_PATH = 'M12 0h74l30 30v106a12 12 0 0 1-12 12H12a12 12 0 0 1-12-12V12A12 12 0 0 1 12 0z';
@@ -41,22 +42,7 @@ export function ExportedFileArtwork(): ReactNode {
           <Circle cx={22} cy={126} r={5} fill={colors.route} />
           <Pin x={79} y={97} scale={0.7} />
         </G>
-        <Circle
-          cx={238}
-          cy={166}
-          r={19}
-          fill={colors.route}
-          stroke={colors.surface}
-          strokeWidth={4}
-        />
-        <Path
-          d="m230 166 6 6 10-12"
-          fill="none"
-          stroke={colors.surface}
-          strokeWidth={3}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-        />
+        <CheckBadgeShape x={238} y={166} />
       </Svg>
     </View>
   );

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, ClipPath, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
-import { LIGHT_COLORS, useColors } from '../../ui/theme';
+import { CheckBadgeShape } from '../../ui/CheckBadgeShape';
+import { LIGHT_COLORS } from '../../ui/theme';
 
 /** The prints stand for photographs, so they keep their colours in the dark theme. */
 const PAPER_COLOR = '#FFFDF8';
@@ -138,33 +139,13 @@ function RoutePrint(): ReactNode {
 
 /** Three fanned prints: a spoken note, a route and a video. */
 export function PlusArtwork({ isOwned }: { isOwned: boolean }): ReactNode {
-  const colors = useColors();
   return (
     <View aria-hidden style={styles.frame}>
       <Svg width="100%" height="100%" viewBox="0 0 320 152">
         <VoicePrint />
         <VideoPrint />
         <RoutePrint />
-        {isOwned && (
-          <G>
-            <Circle
-              cx={160}
-              cy={129}
-              r={19}
-              fill={colors.route}
-              stroke={colors.surface}
-              strokeWidth={4}
-            />
-            <Path
-              d="m152 129 6 6 10-12"
-              fill="none"
-              stroke={colors.surface}
-              strokeWidth={3}
-              strokeLinecap="round"
-              strokeLinejoin="round"
-            />
-          </G>
-        )}
+        {isOwned && <CheckBadgeShape x={160} y={129} />}
       </Svg>
     </View>
   );
