@@ -19,7 +19,7 @@ export function DayActions({ day, isToday }: { day: string; isToday: boolean }):
         />
       )}
       <Button
-        label="Add a past stop"
+        label={isToday ? 'Add an earlier stop' : 'Add a past stop'}
         icon={ClockPlus}
         variant={isToday ? 'text' : 'secondary'}
         size="small"

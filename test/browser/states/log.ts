@@ -90,7 +90,7 @@ export const states: ScreenState[] = [
       await app.tap('Add entry');
       await app.page.getByLabel('Entry text').fill('On the train north. Vineyards on both sides.');
       await app.tap('Save');
-      await app.getControl('Add a past stop').waitFor();
+      await app.getControl('Add an earlier stop').waitFor();
     },
   },
   {
