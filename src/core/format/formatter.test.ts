@@ -34,6 +34,7 @@ test.each([
   [59.7 * MINUTE_MS, '1 h'],
   [75 * MINUTE_MS, '1 h 15 min'],
   [62 * HOUR_MS, '2 d 14 h'],
+  [1556 * 24 * HOUR_MS, '1,556 d'],
 ])('a duration of %d ms reads "%s"', (durationMs, expected) => {
   expect(metricFormatter.formatDuration(durationMs)).toBe(expected);
 });

@@ -47,17 +47,6 @@ export interface Formatter {
   formatCount(count: number, singular: string, plural?: string): string;
 }
 
-function formatDuration(durationMs: number): string {
-  const totalMinutes = Math.round(durationMs / MINUTE_MS);
-  if (totalMinutes < 60) return `${totalMinutes} min`;
-  const hours = Math.floor(totalMinutes / 60);
-  if (hours >= 48) {
-    const days = Math.floor(hours / 24);
-    return hours % 24 === 0 ? `${days} d` : `${days} d ${hours % 24} h`;
-  }
-  return totalMinutes % 60 === 0 ? `${hours} h` : `${hours} h ${totalMinutes % 60} min`;
-}
-
 export function createFormatter(locale: LocaleSettings, today: string): Formatter {
   // Constructing an Intl.DateTimeFormat is slow on Android.
   const dateFormats = new Map<string, Intl.DateTimeFormat>();
@@ -82,6 +71,17 @@ export function createFormatter(locale: LocaleSettings, today: string): Formatte
       toUtcMidnightMs(day),
       needsYear ? { ...options, year: 'numeric' } : options,
     );
+  }
+
+  function formatDuration(durationMs: number): string {
+    const totalMinutes = Math.round(durationMs / MINUTE_MS);
+    if (totalMinutes < 60) return `${totalMinutes} min`;
+    const hours = Math.floor(totalMinutes / 60);
+    if (hours >= 48) {
+      const days = numberFormat.format(Math.floor(hours / 24));
+      return hours % 24 === 0 ? `${days} d` : `${days} d ${hours % 24} h`;
+    }
+    return totalMinutes % 60 === 0 ? `${hours} h` : `${hours} h ${totalMinutes % 60} min`;
   }
 
   /** One decimal below 10, and none from 10. */

@@ -22,13 +22,13 @@ function describeCurrentStop(
   { stop, visitCount }: CurrentStop,
   today: string,
   nowMs: number,
-  { formatDay, formatTime, formatDuration }: Formatter,
+  { formatDay, formatTime, formatDuration, formatNumber }: Formatter,
 ): string {
   const arrivalDay = stop.day === today ? '' : `${formatDay(stop.day, 'weekday')} `;
   return joinPhrases([
     `Since ${arrivalDay}${formatTime(stop.arrival)}`,
     formatDuration(getStopDurationMs(stop, nowMs)),
-    describeVisitNumber(visitCount),
+    describeVisitNumber(visitCount, formatNumber),
   ]);
 }
 

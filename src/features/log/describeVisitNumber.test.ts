@@ -6,6 +6,7 @@ test.each([
   [12, 'your 12th visit'],
   [23, 'your 23rd visit'],
   [111, 'your 111th visit'],
+  [3045, 'your 3,045th visit'],
 ])('visit %d reads "%s"', (visitCount, expected) => {
-  expect(describeVisitNumber(visitCount)).toBe(expected);
+  expect(describeVisitNumber(visitCount, new Intl.NumberFormat('en-GB').format)).toBe(expected);
 });

@@ -46,7 +46,7 @@ function getFilterRegion(places: WorldPlace[], countryCode: string | null): MapR
     : getCountryRegion(countryCode, coordinates);
 }
 
-function toMarker(cluster: PlaceCluster, fileStore: FileStore): MapMarker {
+function toMarker(cluster: PlaceCluster, fileStore: FileStore, formatter: Formatter): MapMarker {
   const { id, coordinate, kind: variant } = cluster;
   if (cluster.kind === 'place') {
     const { displayName, thumbnailPath } = cluster.place;
@@ -54,7 +54,7 @@ function toMarker(cluster: PlaceCluster, fileStore: FileStore): MapMarker {
       thumbnailPath === null ? undefined : fileStore.getUri(toStorePath(thumbnailPath));
     return { id, coordinate, variant, photoUri, accessibilityLabel: displayName };
   }
-  const label = String(cluster.placeCount);
+  const label = formatter.formatNumber(cluster.placeCount);
   return { id, coordinate, variant, label, accessibilityLabel: `Group of ${label} places` };
 }
 
@@ -134,7 +134,7 @@ export function WorldView({ world, isPlusOwned }: WorldViewProps): ReactNode {
         region={region}
         insets={layout.mapInsets}
         polygons={polygons}
-        markers={clusters.map((cluster) => toMarker(cluster, fileStore))}
+        markers={clusters.map((cluster) => toMarker(cluster, fileStore, formatter))}
         onMarkerPress={openCluster}
         onRegionChange={setVisibleRegion}
         accessibilityLabel="Map of your places"
