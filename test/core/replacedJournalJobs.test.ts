@@ -3,6 +3,8 @@ import { prepareRestore } from '../../src/core/backup/prepareRestore';
 import { listImportJobs, updateImportJob } from '../../src/core/import/importJobs';
 import { undoImport } from '../../src/core/import/undoImport';
 import { labelNextPhotos } from '../../src/core/labels/labelQueue';
+import { lookUpNextPlace } from '../../src/core/places/lookUpNextPlace';
+import { updateSearchIndex } from '../../src/core/search/updateSearchIndex';
 import { deleteAllData } from '../../src/core/storage/deleteAllData';
 import { commitReplacement } from '../../src/core/storage/journalReplacement';
 import { HOUR_MS } from '../../src/core/time/durations';
@@ -16,7 +18,7 @@ import {
   type BackupServices,
 } from '../support/backups';
 import { listMediaFiles } from '../support/drafts';
-import { COORDINATE_A, insertEntryRow } from '../support/factories';
+import { COORDINATE_A, insertEntryRow, insertPlaceRow } from '../support/factories';
 import { createTimelineFile } from '../support/historyFiles';
 import { dumpJournal, importFiles } from '../support/historyImport';
 import { createPhoto, createPhotoServices, importLibrary } from '../support/photoImport';
@@ -124,5 +126,51 @@ test('a label that arrives after Delete all data is not stored', async () => {
   const photoCount = await labelNextPhotos({ ...services, photoLabeler });
 
   expect(photoCount).toBe(1);
+  expect(findFilesContaining(services.rootDirectory, 'meadow')).toEqual([]);
+});
+
+test('a name that arrives after Delete all data is not stored', async () => {
+  const services = createBackupServices();
+  await insertPlaceRow(services.db, { name: null, name_state: 'pending' });
+  const placeNamer = {
+    async name() {
+      await deleteAllData(services);
+      return { name: 'Lighthouse', street: null, city: null, isoCountryCode: null };
+    },
+  };
+
+  const outcome = await lookUpNextPlace({ ...services, placeNamer });
+
+  expect(outcome).toBe('answered');
+  expect(findFilesContaining(services.rootDirectory, 'Lighthouse')).toEqual([]);
+});
+
+test('a name that arrives after a restore does not replace the restored name', async () => {
+  const services = createBackupServices();
+  await insertPlaceRow(services.db, { name: 'Work', name_state: 'user' });
+  const backupBytes = await createBackupBytes(services);
+  await services.db.updateTable('places').set({ name: null, name_state: 'pending' }).execute();
+  const placeNamer = {
+    async name() {
+      await restoreBackupBytes(services, backupBytes);
+      return { name: 'Lighthouse', street: null, city: null, isoCountryCode: null };
+    },
+  };
+
+  await lookUpNextPlace({ ...services, placeNamer });
+
+  expect(await services.db.selectFrom('places').select('name').execute()).toEqual([
+    { name: 'Work' },
+  ]);
+});
+
+test('indexing that is running during Delete all data leaves no word', async () => {
+  const services = createBackupServices();
+  // One note fills a batch.
+  const text = 'meadow '.repeat(600);
+  for (let index = 0; index < 50; index++) await insertEntryRow(services.db, { text });
+
+  await Promise.all([updateSearchIndex(services.db), deleteAllData(services)]);
+
   expect(findFilesContaining(services.rootDirectory, 'meadow')).toEqual([]);
 });
