@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { createHttpPlaceNamer } from '../src/core/places/httpPlaceNamer';
 import type { PlaceNamer } from '../src/core/places/placeNamer';
 import { Root } from '../src/root';
+import './browser/coveredScreens.css';
 import { createPreviewServices } from './browser/createPreviewServices';
 import { createPreviewControls } from './browser/previewControls';
 import { loadPreviewState } from './browser/previewState';

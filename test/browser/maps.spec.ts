@@ -2,6 +2,7 @@ import { expect, test, type Page } from '@playwright/test';
 import { PreviewPage } from './PreviewPage';
 
 const VISIT_COUNT = 3000;
+const PLACE_COUNT = 500;
 
 async function dragBy(page: Page, start: { x: number; y: number }, offsetY: number) {
   await page.mouse.move(start.x, start.y);
@@ -73,4 +74,33 @@ test('a place with 3,000 visits renders only the rows near the screen', async ({
   const rows = page.getByRole('button', { name: /2018, \d\d:\d\d, 1 h$/ });
   await expect(rows.first()).toBeAttached();
   expect(await page.getByRole('button', { name: /, 1 h$/ }).count()).toBeLessThan(60);
+});
+
+test('a covered World does not mount every row of its list', async ({ page }) => {
+  const app = new PreviewPage(page);
+  await app.open({ isPlusOwned: true });
+  await page.evaluate(async (placeCount) => {
+    const { db } = window.preview;
+    const place = await db.selectFrom('places').selectAll().executeTakeFirstOrThrow();
+    const stop = await db
+      .selectFrom('stops')
+      .selectAll()
+      .orderBy('arrived_at')
+      .executeTakeFirstOrThrow();
+    const ids = Array.from({ length: placeCount }, (_, index) => `added${index}`);
+    const places = ids.map((id) => ({ ...place, id, name: `Added place ${id}` }));
+    const stops = ids.map((id, index) => {
+      const arrivedAtMs = stop.arrived_at - (index + 1) * 1000;
+      return { ...stop, id, place_id: id, arrived_at: arrivedAtMs, departed_at: arrivedAtMs + 500 };
+    });
+    await db.insertInto('places').values(places).execute();
+    await db.insertInto('stops').values(stops).execute();
+  }, PLACE_COUNT);
+  await app.navigate('/world');
+
+  await app.tap(/^Harbour Café, .* visits/);
+  await app.waitForText('First visit');
+  await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
+
+  expect(await page.getByText(/^Added place/).count()).toBeLessThan(60);
 });
