@@ -74,8 +74,8 @@ export default defineConfig(
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-require-imports': [
         'error',
-        // Large data modules are evaluated on first use, which keeps them off the start-up path.
-        { allow: ['^moment-timezone$', 'tz-lookup$', '\\.json$'] },
+        // Large modules are evaluated on first use, which keeps them off the start-up path.
+        { allow: ['^mediabunny$', '^moment-timezone$', 'tz-lookup$', '\\.json$'] },
       ],
     },
   },

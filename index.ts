@@ -11,7 +11,7 @@ const services = createPhoneServices();
 // A headless start evaluates this module without mounting `App`.
 defineBackgroundTasks({ db: services.database.db, clock: services.clock });
 watchBackupReminder(services);
-void deleteAbandonedMedia();
+void deleteAbandonedMedia(services.database.db);
 
 function App(): ReactNode {
   return createElement(Root, { services });

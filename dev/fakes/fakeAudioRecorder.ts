@@ -9,6 +9,8 @@ export interface FakeAudioRecorder extends AudioRecorder {
   isRecording(): boolean;
   /** Ends the recording as a phone call would. */
   interrupt(): void;
+  /** Leaves a recording as a killed process would. */
+  abandonRecording(recordingId: string, durationSeconds: number): Promise<void>;
 }
 
 const PROGRESS_INTERVAL_MS = 100;
@@ -33,6 +35,15 @@ export function createFakeAudioRecorder({
 }: Pick<FakeDependencies, 'fileStore' | 'clock'>): FakeAudioRecorder {
   let isPermissionGranted = true;
   let endRecording: ((endReason: EndReason) => void) | null = null;
+  const abandonedRecordings = new Map<string, AudioRecording>();
+
+  async function writeRecording(
+    durationSeconds: number,
+    endReason: EndReason,
+  ): Promise<AudioRecording> {
+    const uri = await writeTemporaryFile(fileStore, 'aac', String(durationSeconds));
+    return { uri, mimeType: 'audio/aac', durationSeconds, endReason };
+  }
 
   return {
     requestPermission: async () => isPermissionGranted,
@@ -60,11 +71,16 @@ export function createFakeAudioRecorder({
         clearInterval(progressInterval);
         endRecording = null;
         const durationSeconds = getDurationSeconds();
-        if (durationSeconds === 0) return null;
-        const uri = await writeTemporaryFile(fileStore, 'm4a', String(durationSeconds));
-        return { uri, mimeType: 'audio/mp4', durationSeconds, endReason };
+        return durationSeconds === 0 ? null : writeRecording(durationSeconds, endReason);
       });
       return { stop: () => resolve('stopped'), result };
+    },
+    findRecording: async (recordingId) => abandonedRecordings.get(recordingId) ?? null,
+    async createMp4(recordingUri) {
+      return writeTemporaryFile(fileStore, 'm4a', await fileStore.readBytes(recordingUri));
+    },
+    async abandonRecording(recordingId, durationSeconds) {
+      abandonedRecordings.set(recordingId, await writeRecording(durationSeconds, 'interrupted'));
     },
     setPermissionGranted(isGranted) {
       isPermissionGranted = isGranted;

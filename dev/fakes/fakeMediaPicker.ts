@@ -56,6 +56,10 @@ export function createFakeMediaPicker({
     pickPhotos: ({ source, maxCount }) =>
       pickMedia('photo', source === 'camera' ? 1 : Math.min(3, maxCount)),
     pickVideo: () => pickMedia('video', 1),
+    async findCameraMedia({ type }) {
+      const result = await pickMedia(type, 1);
+      return result.status === 'picked' ? (result.media[0] ?? null) : null;
+    },
     setNextResult(result) {
       nextResult = result;
     },

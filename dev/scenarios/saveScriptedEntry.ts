@@ -25,8 +25,8 @@ async function createSources(
   if (voiceSeconds !== undefined) {
     sources.push({
       type: 'voice',
-      uri: await writeTemporaryFile(fileStore, 'm4a', String(voiceSeconds)),
-      mimeType: 'audio/mp4',
+      uri: await writeTemporaryFile(fileStore, 'aac', String(voiceSeconds)),
+      mimeType: 'audio/aac',
       durationSeconds: voiceSeconds,
       endReason: 'stopped',
       levels: Array.from({ length: 64 }, (_level, index) =>
@@ -64,5 +64,6 @@ export async function saveScriptedEntry(
     tags: entry.tags ?? [],
     tagInput: '',
     attachments,
+    unfinishedCapture: null,
   });
 }

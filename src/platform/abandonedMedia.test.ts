@@ -1,7 +1,11 @@
 import fs from 'node:fs';
 import { dirname } from 'node:path';
 import { Platform } from 'react-native';
+import { buildDraft } from '../../test/support/drafts';
 import { createAppContainer, dirs } from '../../test/support/phoneFileLibraries';
+import { createTestJournal, TEST_NOW_MS } from '../../test/support/testJournal';
+import type { Db } from '../core/database/database';
+import { storeDraft } from '../core/entries/draftStore';
 import { deleteAbandonedMedia } from './abandonedMedia';
 
 jest.mock(
@@ -10,13 +14,17 @@ jest.mock(
 );
 
 let container: string;
+let db: Db;
 
-beforeEach(() => void (container = createAppContainer()));
+beforeEach(() => {
+  container = createAppContainer();
+  ({ db } = createTestJournal());
+});
 
 async function isDeleted(path: string) {
   fs.mkdirSync(dirname(path), { recursive: true });
   fs.writeFileSync(path, 'content');
-  await deleteAbandonedMedia();
+  await deleteAbandonedMedia(db);
   return !fs.existsSync(path);
 }
 
@@ -27,6 +35,13 @@ test.each([
   'rn_image_picker_lib_temp_1.jpg',
 ])('the cached file %s is deleted', async (path) => {
   expect(await isDeleted(`${dirs.CacheDir}/${path}`)).toBe(true);
+});
+
+test('files are kept while a draft has an unfinished capture', async () => {
+  const unfinishedCapture = { type: 'photo', startedAtMs: TEST_NOW_MS } as const;
+  await storeDraft(db, buildDraft({ unfinishedCapture }), TEST_NOW_MS);
+
+  expect(await isDeleted(`${dirs.CacheDir}/rn_image_picker_lib_temp_1.jpg`)).toBe(false);
 });
 
 test('an export is kept, because a share target can still be reading it', async () => {

@@ -18,14 +18,18 @@ jest.mock('expo-audio', () => ({
   requestRecordingPermissionsAsync: jest.fn(),
   setAudioModeAsync: jest.fn(),
 }));
+jest.mock(
+  'react-native-blob-util',
+  () => require('../../test/support/phoneFileLibraries').blobUtil,
+);
 jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(),
   deactivateKeepAwake: jest.fn(),
 }));
 
 const RECORDING_URI = Platform.select({
-  ios: 'file:///var/mobile/Library/Caches/ExpoAudio/recording-1.m4a',
-  default: 'file:///data/user/0/app/cache/Audio/recording-1.m4a',
+  ios: 'file:///var/mobile/Library/Caches/ExpoAudio/recording1.aac',
+  default: 'file:///data/user/0/app/cache/Audio/recording1.aac',
 });
 /** Both platforms reset the duration when a recording stops. */
 const STOPPED_STATE = { isRecording: false, durationMillis: 0 };
@@ -65,6 +69,7 @@ async function recordFor(durationMillis: number) {
   const recorder = mockNativeRecorder();
   const onProgress = jest.fn();
   const session = await createExpoAudioRecorder().startRecording({
+    recordingId: 'recording1',
     maxDurationSeconds: 1800,
     onProgress,
   });
@@ -97,10 +102,11 @@ test('records metered mono AAC with the format of its platform', async () => {
 
   expect(AudioModule.AudioRecorder).toHaveBeenCalledWith(
     expect.objectContaining({
-      extension: '.m4a',
+      fileName: 'recording1',
+      extension: '.aac',
       numberOfChannels: 1,
       isMeteringEnabled: true,
-      outputFormat: Platform.OS === 'ios' ? 'aac ' : 'mpeg4',
+      outputFormat: Platform.OS === 'ios' ? 'aac ' : 'aac_adts',
     }),
   );
 });
@@ -118,7 +124,7 @@ test('returns the duration from before the stop', async () => {
 
   expect(await session.result).toEqual({
     uri: RECORDING_URI,
-    mimeType: 'audio/mp4',
+    mimeType: 'audio/aac',
     durationSeconds: 10,
     endReason: 'stopped',
   });
@@ -166,10 +172,19 @@ test('finishes the file when the app leaves the foreground', async () => {
 test('returns the original file after a media services reset', async () => {
   const { recorder, session } = await recordFor(7000);
 
-  recorder.uri = 'file:///recording-2.m4a';
+  recorder.uri = 'file:///recording2.aac';
   recorder.emitFinished({ url: null, mediaServicesDidReset: true });
 
   expect(await session.result).toMatchObject({ uri: RECORDING_URI, endReason: 'interrupted' });
+});
+
+test('returns the recording when the recorder fails to stop', async () => {
+  const { recorder, session } = await recordFor(7000);
+  recorder.stop.mockRejectedValue(new Error('Failed to stop recording'));
+
+  session.stop();
+
+  expect(await session.result).toMatchObject({ uri: RECORDING_URI, durationSeconds: 7 });
 });
 
 test('returns null for a recording without audio', async () => {
@@ -185,7 +200,11 @@ test('releases the recorder when it cannot be prepared', async () => {
   recorder.prepareToRecordAsync.mockRejectedValue(new Error('Failed to prepare recorder'));
 
   await expect(
-    createExpoAudioRecorder().startRecording({ maxDurationSeconds: 1800, onProgress: jest.fn() }),
+    createExpoAudioRecorder().startRecording({
+      recordingId: 'recording1',
+      maxDurationSeconds: 1800,
+      onProgress: jest.fn(),
+    }),
   ).rejects.toThrow('Failed to prepare');
 
   expect(recorder.release).toHaveBeenCalled();

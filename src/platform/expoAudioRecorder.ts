@@ -15,6 +15,12 @@ import type {
   RecordingSession,
 } from '../core/media/audioRecorder';
 import { toLevel } from '../core/media/waveform';
+import {
+  createMp4,
+  findRecording,
+  RECORDING_EXTENSION,
+  RECORDING_MIME_TYPE,
+} from './recordingFiles';
 
 type EndReason = AudioRecording['endReason'];
 
@@ -23,13 +29,16 @@ const KEEP_AWAKE_TAG = 'voice-recording';
 /** The last progress report can precede the automatic stop by this much. */
 const LIMIT_MARGIN_SECONDS = 1;
 
-/** Mono AAC in an MP4 container: about 14 MB for 30 minutes. */
-function createNativeRecorder(): NativeRecorder {
+/** Mono AAC as ADTS, which a crash leaves readable: about 15 MB for 30 minutes. */
+function createNativeRecorder(recordingId: string): NativeRecorder {
   const { ios, android, web, ...preset } = RecordingPresets.HIGH_QUALITY;
   // Unlike `useAudioRecorder`, the constructor expects the platform's options at the top level.
   const options = {
     ...preset,
-    ...(Platform.OS === 'ios' ? ios : android),
+    // iOS selects the container by the extension.
+    ...(Platform.OS === 'ios' ? ios : { ...android, outputFormat: 'aac_adts' }),
+    fileName: recordingId,
+    extension: RECORDING_EXTENSION,
     numberOfChannels: 1,
     bitRate: 64_000,
     isMeteringEnabled: true,
@@ -47,8 +56,8 @@ async function releaseRecorder(recorder: NativeRecorder): Promise<void> {
 }
 
 /**
- * An MP4 file is playable only after `stop`, and the OS can end the process once the app leaves
- * the foreground. So every interruption stops the recording instead of pausing it.
+ * The OS can end the process and empty the cache once the app leaves the foreground. So every
+ * interruption stops the recording instead of pausing it.
  */
 function watchRecording(
   recorder: NativeRecorder,
@@ -96,14 +105,13 @@ function watchRecording(
       readStatus();
       await recorder.stop();
     } catch {
-      return null;
-    } finally {
-      await releaseRecorder(recorder);
+      // The frames that were written are readable without a stop.
     }
+    await releaseRecorder(recorder);
     if (uri === null || durationSeconds === 0) return null;
     return {
       uri,
-      mimeType: 'audio/mp4',
+      mimeType: RECORDING_MIME_TYPE,
       durationSeconds: endReason === 'limit' ? maxDurationSeconds : durationSeconds,
       endReason,
     };
@@ -121,7 +129,7 @@ export function createExpoAudioRecorder(): AudioRecorder {
     },
     async startRecording(options) {
       await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
-      const recorder = createNativeRecorder();
+      const recorder = createNativeRecorder(options.recordingId);
       try {
         await recorder.prepareToRecordAsync();
         await activateKeepAwakeAsync(KEEP_AWAKE_TAG);
@@ -132,5 +140,7 @@ export function createExpoAudioRecorder(): AudioRecorder {
         throw error;
       }
     },
+    findRecording,
+    createMp4,
   };
 }

@@ -1,6 +1,9 @@
 import { createVideoPlayer } from 'expo-video';
+import fs from 'node:fs';
+import { pathToFileURL } from 'node:url';
 import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
+import { createAppContainer, dirs } from '../../test/support/phoneFileLibraries';
 import { createImagePicker } from './imagePicker';
 
 jest.mock('react-native-image-picker', () => ({
@@ -8,6 +11,14 @@ jest.mock('react-native-image-picker', () => ({
   launchImageLibrary: jest.fn(),
 }));
 
+jest.mock(
+  'react-native-blob-util',
+  () => require('../../test/support/phoneFileLibraries').blobUtil,
+);
+jest.mock(
+  'expo-file-system',
+  () => require('../../test/support/phoneFileLibraries').expoFileSystem,
+);
 jest.mock('expo-video', () => ({ createVideoPlayer: jest.fn() }));
 
 const mockRequestCameraAccess = jest.fn();
@@ -114,4 +125,50 @@ test('rejects an asset without a uri', async () => {
   jest.mocked(launchCamera).mockResolvedValue({ assets: [{}] });
 
   await expect(takePhoto()).rejects.toThrow('without a uri');
+});
+
+describe('findCameraMedia', () => {
+  const startedAtMs = Date.parse('2026-05-04T12:00:00Z');
+
+  beforeEach(() => void createAppContainer());
+
+  function writeCacheFile({
+    name = 'rn_image_picker_lib_temp_1.jpg',
+    content = 'image',
+    delayMs = 5000,
+  }) {
+    const path = `${dirs.CacheDir}/${name}`;
+    const modifiedAt = new Date(startedAtMs + delayMs);
+    fs.writeFileSync(path, content);
+    fs.utimesSync(path, modifiedAt, modifiedAt);
+    return pathToFileURL(path).href;
+  }
+
+  test('returns the photo that the camera wrote', async () => {
+    const uri = writeCacheFile({});
+
+    expect(await picker.findCameraMedia({ type: 'photo', startedAtMs })).toMatchObject({ uri });
+  });
+
+  test('returns a video with its duration', async () => {
+    const uri = writeCacheFile({ name: 'rn_image_picker_lib_temp_1.mp4' });
+    setPlayerDuration(12);
+
+    expect(await picker.findCameraMedia({ type: 'video', startedAtMs })).toEqual({
+      uri,
+      mimeType: 'video/mp4',
+      durationSeconds: 12,
+    });
+  });
+
+  test.each([
+    ['the empty file of a cancelled shot', { content: '' }],
+    ['a file from before the camera opened', { delayMs: -5000 }],
+    ['a file of the other type', { name: 'rn_image_picker_lib_temp_1.mp4' }],
+    ['a file of another library', { name: 'poster.jpg' }],
+  ])('ignores %s', async (_description, file) => {
+    writeCacheFile(file);
+
+    expect(await picker.findCameraMedia({ type: 'photo', startedAtMs })).toBeNull();
+  });
 });

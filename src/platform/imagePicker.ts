@@ -7,6 +7,7 @@ import {
   type ImagePickerResponse,
 } from 'react-native-image-picker';
 import type { MediaPicker, MediaPickerResult } from '../core/media/mediaPicker';
+import { findCameraFileUri } from './cameraFiles';
 import { withLoadedVideo } from './withLoadedVideo';
 
 /** Declared in modules/camera-permission. */
@@ -38,14 +39,16 @@ async function openCamera(options: CameraOptions): Promise<MediaPickerResult> {
   return toResult(await launchCamera({ ...options, presentationStyle: 'fullScreen' }));
 }
 
+function readVideoDurationSeconds(uri: string): Promise<number | null> {
+  return withLoadedVideo(uri, (player) => player.duration || null).catch(() => null);
+}
+
 /** Asks the video player for each duration that the picker could not read. */
 async function fillDurations(result: MediaPickerResult): Promise<MediaPickerResult> {
   if (result.status !== 'picked') return result;
   const media = result.media.map(async (video) => ({
     ...video,
-    durationSeconds:
-      video.durationSeconds ??
-      (await withLoadedVideo(video.uri, (player) => player.duration || null).catch(() => null)),
+    durationSeconds: video.durationSeconds ?? (await readVideoDurationSeconds(video.uri)),
   }));
   return { status: 'picked', media: await Promise.all(media) };
 }
@@ -64,6 +67,13 @@ export function createImagePicker(): MediaPicker {
           ? await openCamera({ mediaType: 'video', durationLimit: maxDurationSeconds })
           : toResult(await launchImageLibrary({ mediaType: 'video', selectionLimit: 1 })),
       );
+    },
+    async findCameraMedia(capture) {
+      const uri = await findCameraFileUri(capture);
+      if (uri === null) return null;
+      return capture.type === 'photo'
+        ? { uri, mimeType: 'image/jpeg', durationSeconds: null }
+        : { uri, mimeType: 'video/mp4', durationSeconds: await readVideoDurationSeconds(uri) };
     },
   };
 }

@@ -1,3 +1,4 @@
+import { createFakeAudioRecorder } from '../../dev/fakes/fakeAudioRecorder';
 import { createFakeImageProcessor } from '../../dev/fakes/fakeImageProcessor';
 import { createFakePhotoLabeler } from '../../dev/fakes/fakePhotoLabeler';
 import { SAMPLE_ARTWORK, type SampleArtworkName } from '../../dev/fakes/sampleArtwork';
@@ -13,6 +14,7 @@ export function createMediaJournal() {
   const journal = createTestJournal();
   return {
     ...journal,
+    audioRecorder: createFakeAudioRecorder(journal),
     imageProcessor: createFakeImageProcessor(journal),
     photoLabeler: createFakePhotoLabeler(journal),
   };
@@ -31,6 +33,7 @@ export function buildDraft(overrides: Partial<Draft> = {}): Draft {
     tags: [],
     tagInput: '',
     attachments: [],
+    unfinishedCapture: null,
     ...overrides,
   };
 }

@@ -69,8 +69,17 @@ class File {
     fs.writeFileSync(this.path, '', { flag: overwrite ? 'w' : 'wx' });
   }
 
+  get size() {
+    return fs.statSync(this.path).size;
+  }
+
+  get lastModified() {
+    return fs.statSync(this.path).mtimeMs;
+  }
+
   text = async () => fs.readFileSync(this.path, 'utf8');
-  write = async (text: string) => fs.writeFileSync(this.path, text);
+  bytes = async () => Uint8Array.from(fs.readFileSync(this.path));
+  write = async (content: string | Uint8Array) => fs.writeFileSync(this.path, content);
 
   /** Like the iOS handle, it does not create the file. */
   open(mode: 'r' | 'w') {

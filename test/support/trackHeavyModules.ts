@@ -18,6 +18,7 @@ jest.mock('../../src/core/import/history/scanHistoryFiles', () =>
   mockTrack('history importer', '../../src/core/import/history/scanHistoryFiles'),
 );
 jest.mock('@streamparser/json', () => mockTrack('JSON parser', '@streamparser/json'));
+jest.mock('mediabunny', () => mockTrack('audio remuxer', 'mediabunny'));
 jest.mock('htmlparser2', () => mockTrack('XML parser', 'htmlparser2'));
 jest.mock('../../src/core/import/photos/scanPhotos', () =>
   mockTrack('photo importer', '../../src/core/import/photos/scanPhotos'),

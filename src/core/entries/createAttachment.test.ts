@@ -80,6 +80,41 @@ test('a voice note gets a waveform of 64 levels', async () => {
   expect(waveform).toEqual([...Array(32).fill(0.2), ...Array(32).fill(0.8)]);
 });
 
+describe('a recording', () => {
+  async function attachRecording() {
+    return attachSource(journal, {
+      type: 'voice',
+      uri: await writeTemporaryFile(journal.fileStore, 'aac', 'audio'),
+      levels: [],
+      mimeType: 'audio/aac',
+      durationSeconds: 5,
+      endReason: 'stopped',
+    });
+  }
+
+  test('is stored as MP4', async () => {
+    expect(await attachRecording()).toMatchObject({
+      mediaPath: expect.stringMatching(/\.m4a$/),
+      mimeType: 'audio/mp4',
+    });
+  });
+
+  test('leaves no temporary file', async () => {
+    await attachRecording();
+
+    expect(await listTemporaryFiles()).toEqual([]);
+  });
+
+  test('is stored unconverted when the conversion fails', async () => {
+    jest.spyOn(journal.audioRecorder, 'createMp4').mockRejectedValue(new Error('Invalid frame'));
+
+    expect(await attachRecording()).toMatchObject({
+      mediaPath: expect.stringMatching(/\.aac$/),
+      mimeType: 'audio/aac',
+    });
+  });
+});
+
 test('a video over 5 minutes is rejected and leaves no file', async () => {
   const result = await createAttachment(journal, await createVideoSource(301));
 

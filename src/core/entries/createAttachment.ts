@@ -6,12 +6,16 @@ import {
   storeFile,
   storePhoto,
   storeVideo,
+  storeVoice,
   type MediaDependencies,
   type StoredMedia,
+  type VoiceDependencies,
 } from '../media/storeMedia';
 import { resampleWaveform, STORED_WAVEFORM_LENGTH } from '../media/waveform';
 import type { Attachment } from './draft';
 import { findAttachmentViolation, type LimitViolation } from './entryLimits';
+
+type AttachmentDependencies = MediaDependencies & VoiceDependencies;
 
 /** A temporary file from a picker or the recorder. */
 export type AttachmentSource =
@@ -23,7 +27,7 @@ export type AttachmentResult =
   { status: 'created'; attachment: Attachment } | { status: 'rejected'; violation: LimitViolation };
 
 function storeSource(
-  dependencies: MediaDependencies,
+  dependencies: AttachmentDependencies,
   source: AttachmentSource,
 ): Promise<StoredMedia> {
   const sourceUri = source.uri;
@@ -37,7 +41,7 @@ function storeSource(
         originalName: sourceUri,
       });
     case 'voice':
-      return storeFile(dependencies, {
+      return storeVoice(dependencies, {
         sourceUri,
         mimeType: source.mimeType,
         originalName: sourceUri,
@@ -52,7 +56,7 @@ function storeSource(
 }
 
 async function copyWithinLimits(
-  dependencies: MediaDependencies,
+  dependencies: AttachmentDependencies,
   source: AttachmentSource,
 ): Promise<AttachmentResult> {
   const measures = {
@@ -83,7 +87,7 @@ async function copyWithinLimits(
  * kept for another attempt, because a recording or a camera photo has no other copy.
  */
 export async function createAttachment(
-  dependencies: MediaDependencies,
+  dependencies: AttachmentDependencies,
   source: AttachmentSource,
 ): Promise<AttachmentResult> {
   const result = await copyWithinLimits(dependencies, source);

@@ -1,4 +1,5 @@
 import type { EntryType } from '../database/tables/entries';
+import type { CameraCapture } from '../media/mediaPicker';
 import type { StoredMedia } from '../media/storeMedia';
 
 export interface Attachment extends StoredMedia {
@@ -9,6 +10,9 @@ export interface Attachment extends StoredMedia {
   fileName: string | null;
   waveform: number[] | null;
 }
+
+/** A recording or a camera shot that has started and is not an attachment yet. */
+export type UnfinishedCapture = { type: 'voice'; recordingId: string } | CameraCapture;
 
 /** What the composer edits. It is stored as JSON, so a change of shape needs a migration. */
 export interface Draft {
@@ -26,6 +30,7 @@ export interface Draft {
   tagInput: string;
   /** Several photos, or one attachment of another type. */
   attachments: Attachment[];
+  unfinishedCapture: UnfinishedCapture | null;
 }
 
 export function getDraftType(draft: Draft): EntryType {
@@ -34,12 +39,21 @@ export function getDraftType(draft: Draft): EntryType {
 
 /** A new draft that differs only in its moment or stop holds nothing worth recovering. */
 export function hasUnsavedChanges(draft: Draft, savedDraft: Draft): boolean {
-  const serialize = ({ text, tags, tagInput, attachments, momentMs, stopId }: Draft): string =>
+  const serialize = ({
+    text,
+    tags,
+    tagInput,
+    attachments,
+    unfinishedCapture,
+    momentMs,
+    stopId,
+  }: Draft): string =>
     JSON.stringify([
       text.trim(),
       tags,
       tagInput.trim(),
       attachments.map((attachment) => attachment.mediaPath),
+      unfinishedCapture,
       draft.editedEntryIds.length > 0 ? [momentMs, stopId] : null,
     ]);
   return serialize(draft) !== serialize(savedDraft);
@@ -50,5 +64,5 @@ export function addAttachment(draft: Draft, attachment: Attachment): Draft {
   const keptAttachments = draft.attachments.filter(
     ({ type }) => type === 'photo' && attachment.type === 'photo',
   );
-  return { ...draft, attachments: [...keptAttachments, attachment] };
+  return { ...draft, attachments: [...keptAttachments, attachment], unfinishedCapture: null };
 }

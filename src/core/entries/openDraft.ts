@@ -27,7 +27,14 @@ export interface OpenedDraft {
 }
 
 const NOON_MINUTE_OF_DAY = 12 * 60;
-const EMPTY_CONTENT = { editedEntryIds: [], text: '', tags: [], tagInput: '', attachments: [] };
+const EMPTY_CONTENT = {
+  editedEntryIds: [],
+  text: '',
+  tags: [],
+  tagInput: '',
+  attachments: [],
+  unfinishedCapture: null,
+};
 
 /** Returns the instant within `stop` that is nearest to `momentMs`. */
 export function clampMomentToStop(momentMs: number, stop: Stop): number {
@@ -70,6 +77,7 @@ async function createEditDraft(db: Db, entryId: string): Promise<Draft | null> {
     tags: [...new Set(entries.flatMap((entry) => entry.tags))],
     tagInput: '',
     attachments: entries.flatMap(toAttachments),
+    unfinishedCapture: null,
   };
 }
 

@@ -9,7 +9,7 @@ export interface AudioRecording {
   uri: string;
   mimeType: string;
   durationSeconds: number;
-  /** `interrupted`: by a call, by leaving the app, or by a recorder error. */
+  /** `interrupted`: by a call, by leaving the app, by a recorder error or by a crash. */
   endReason: 'stopped' | 'limit' | 'interrupted';
 }
 
@@ -20,6 +20,8 @@ export interface RecordingSession {
 }
 
 export interface RecordingOptions {
+  /** Names the file, for `findRecording`. */
+  recordingId: string;
   maxDurationSeconds: number;
   /** Called about ten times a second. */
   onProgress: (progress: RecordingProgress) => void;
@@ -29,4 +31,8 @@ export interface AudioRecorder {
   /** Resolves to true when the microphone may be used. */
   requestPermission(): Promise<boolean>;
   startRecording(options: RecordingOptions): Promise<RecordingSession>;
+  /** Resolves to what a killed process had recorded, or to null when no audio remains. */
+  findRecording(recordingId: string): Promise<AudioRecording | null>;
+  /** Writes a temporary MP4 copy of a recording and resolves to its URI. */
+  createMp4(recordingUri: string): Promise<string>;
 }

@@ -8,6 +8,11 @@ export interface PickedMedia {
   durationSeconds: number | null;
 }
 
+export interface CameraCapture {
+  type: 'photo' | 'video';
+  startedAtMs: number;
+}
+
 export type MediaPickerResult =
   | { status: 'picked'; media: PickedMedia[] }
   | { status: 'cancelled' | 'permission_denied' | 'camera_unavailable' };
@@ -20,4 +25,6 @@ export interface MediaPicker {
     source: MediaSource;
     maxDurationSeconds: number;
   }): Promise<MediaPickerResult>;
+  /** Resolves to what the camera wrote for a process that was killed meanwhile, or to null. */
+  findCameraMedia(capture: CameraCapture): Promise<PickedMedia | null>;
 }

@@ -1,11 +1,16 @@
 import { createId } from '../database/createId';
 import type { FileStore } from '../files/fileStore';
 import { MEDIA_DIRECTORY_NAME, toStorePath } from '../files/paths';
+import type { AudioRecorder } from './audioRecorder';
 import type { ImageProcessor, JpegOptions } from './imageProcessor';
 import { writeReservedFiles, type MediaStorage } from './pendingFiles';
 
 export interface MediaDependencies extends MediaStorage {
   imageProcessor: ImageProcessor;
+}
+
+export interface VoiceDependencies extends MediaStorage {
+  audioRecorder: Pick<AudioRecorder, 'createMp4'>;
 }
 
 /** Files in the journal. They are deleted after an hour unless an entry or a draft takes them. */
@@ -95,6 +100,25 @@ export function storeFile(
     const sizeBytes = await storage.fileStore.getSizeBytes(toStorePath(mediaPath));
     return { mediaPath, thumbnailPath: null, mimeType, sizeBytes };
   });
+}
+
+/** Like `storeFile`, as MP4, because Android's player cannot seek in the recorder's format. */
+export async function storeVoice(
+  dependencies: VoiceDependencies,
+  source: FileSource,
+): Promise<StoredMedia> {
+  const mp4Uri = await dependencies.audioRecorder.createMp4(source.sourceUri).catch(() => null);
+  // The recording is the only copy and is playable, so it is kept unconverted.
+  if (mp4Uri === null) return storeFile(dependencies, source);
+  try {
+    return await storeFile(dependencies, {
+      sourceUri: mp4Uri,
+      mimeType: 'audio/mp4',
+      originalName: mp4Uri,
+    });
+  } finally {
+    await dependencies.fileStore.deleteTemporaryUri(mp4Uri);
+  }
 }
 
 /** Like `storeFile`, with a thumbnail unless no frame can be decoded. */

@@ -18,6 +18,11 @@ const BANNERS = {
     title: 'Picked up where you left off',
     message: 'These changes are not saved yet.',
   },
+  capture_lost: {
+    icon: CircleAlert,
+    title: 'The app closed while you were adding this',
+    message: 'No photo or recording was found. Anything you wrote is still here.',
+  },
   camera_denied: {
     icon: CameraOff,
     title: 'Camera access is off',

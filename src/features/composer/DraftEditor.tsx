@@ -115,7 +115,7 @@ export function DraftEditor({ openedDraft }: { openedDraft: OpenedDraft }): Reac
             ref={textInputRef}
             text={draft.text}
             isCaption={draftType !== 'text' || capture.liveRecording !== null}
-            autoFocus={!isEditing && draftType === 'text'}
+            autoFocus={!isEditing && draftType === 'text' && draft.unfinishedCapture === null}
             onChange={changeText}
           />
           <TagEditor

@@ -18,7 +18,8 @@ const TYPE_DESCRIPTIONS: Record<EntryType, string> = {
 
 function describeDraft(draft: Draft): string {
   const characters = Array.from(draft.text.trim().replace(/\s+/g, ' '));
-  if (characters.length === 0) return TYPE_DESCRIPTIONS[getDraftType(draft)];
+  const type = draft.unfinishedCapture?.type ?? getDraftType(draft);
+  if (characters.length === 0) return TYPE_DESCRIPTIONS[type];
   if (characters.length <= EXCERPT_LENGTH) return `“${characters.join('')}”`;
   const lastSpaceIndex = characters.lastIndexOf(' ', EXCERPT_LENGTH);
   const endIndex = lastSpaceIndex === -1 ? EXCERPT_LENGTH : lastSpaceIndex;

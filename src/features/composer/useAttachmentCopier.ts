@@ -10,8 +10,11 @@ export interface AttachmentCopier {
   pendingCount: number;
   /** Sources whose copy failed. Their temporary files are kept until the composer closes. */
   failedSources: AttachmentSource[];
-  /** Copies `sources` into the journal one by one, and stores the draft after each. */
-  attachSources(sources: AttachmentSource[]): Promise<void>;
+  /**
+   * Copies `sources` into the journal one by one, and stores the draft after each. Resolves to
+   * false when a copy failed.
+   */
+  attachSources(sources: AttachmentSource[]): Promise<boolean>;
   retryFailedSources(): void;
 }
 
@@ -19,7 +22,7 @@ export function useAttachmentCopier(
   session: DraftSession,
   showNotice: (notice: Notice | null) => void,
 ): AttachmentCopier {
-  const { database, fileStore, clock, imageProcessor } = useServices();
+  const { database, fileStore, clock, imageProcessor, audioRecorder } = useServices();
   const [pendingCount, setPendingCount] = useState(0);
   const [failedSources, setFailedSources] = useState<AttachmentSource[]>([]);
 
@@ -31,7 +34,7 @@ export function useAttachmentCopier(
   async function attachSource(source: AttachmentSource): Promise<void> {
     if (session.isClosed()) return fileStore.deleteTemporaryUri(source.uri);
     const result = await createAttachment(
-      { db: database.db, fileStore, clock, imageProcessor },
+      { db: database.db, fileStore, clock, imageProcessor, audioRecorder },
       source,
     );
     if (result.status === 'rejected') return showNotice({ violation: result.violation });
@@ -39,18 +42,21 @@ export function useAttachmentCopier(
     await session.flush();
   }
 
-  async function attachSources(sources: AttachmentSource[]): Promise<void> {
+  async function attachSources(sources: AttachmentSource[]): Promise<boolean> {
+    let isEveryCopyDone = true;
     setPendingCount((count) => count + sources.length);
     for (const source of sources) {
       try {
         await attachSource(source);
       } catch {
+        isEveryCopyDone = false;
         setFailedSources((previousSources) => [...previousSources, source]);
         showNotice('copy_failed');
       } finally {
         setPendingCount((count) => count - 1);
       }
     }
+    return isEveryCopyDone;
   }
 
   return {

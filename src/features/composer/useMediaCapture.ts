@@ -1,8 +1,11 @@
-import { useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { createId } from '../../core/database/createId';
 import type { AttachmentSource } from '../../core/entries/createAttachment';
+import type { UnfinishedCapture } from '../../core/entries/draft';
 import type { DraftSession } from '../../core/entries/draftSession';
 import { MAX_PHOTO_COUNT, MAX_VIDEO_SECONDS } from '../../core/entries/entryLimits';
-import type { MediaPickerResult, MediaSource } from '../../core/media/mediaPicker';
+import { recoverCapture } from '../../core/entries/recoverCapture';
+import type { CameraCapture, MediaPickerResult, MediaSource } from '../../core/media/mediaPicker';
 import { useServices } from '../../services/ServicesContext';
 import type { Notice } from './ComposerNotice';
 import { useAttachmentCopier, type AttachmentCopier } from './useAttachmentCopier';
@@ -24,28 +27,49 @@ export function useMediaCapture(
   session: DraftSession,
   showNotice: (notice: Notice | null) => void,
 ): MediaCapture {
-  const { mediaPicker, documentPicker } = useServices();
+  const { mediaPicker, documentPicker, audioRecorder, clock } = useServices();
   const { attachSources, ...copier } = useAttachmentCopier(session, showNotice);
   const { liveRecording, recordVoice, stopRecording } = useVoiceRecording(showNotice);
   const [isCapturing, setIsCapturing] = useState(false);
   // A second tap can arrive before the state has rendered.
   const isCapturingRef = useRef(false);
 
-  async function runCapture(getSources: () => Promise<AttachmentSource[]>): Promise<void> {
+  /** The stored draft names `unfinishedCapture` until its result is attached, to survive a kill. */
+  async function runCapture(
+    unfinishedCapture: UnfinishedCapture | null,
+    getSources: () => Promise<AttachmentSource[]>,
+  ): Promise<void> {
     if (isCapturingRef.current) return;
     isCapturingRef.current = true;
     setIsCapturing(true);
     showNotice(null);
+    session.update(() => ({ unfinishedCapture }));
+    let hasFailedCopy = false;
     try {
-      // Android can end the process while the camera is open.
       await session.flush();
-      await attachSources(await getSources());
+      hasFailedCopy = !(await attachSources(await getSources()));
     } catch {
       showNotice('picker_failed');
-    } finally {
-      isCapturingRef.current = false;
-      setIsCapturing(false);
     }
+    if (!hasFailedCopy) session.update(() => ({ unfinishedCapture: null }));
+    isCapturingRef.current = false;
+    setIsCapturing(false);
+    await session.flush();
+  }
+
+  const recoverUnfinishedCapture = useEffectEvent(() => {
+    const { unfinishedCapture } = session.getDraft();
+    if (unfinishedCapture === null) return;
+    void runCapture(unfinishedCapture, async () => {
+      const source = await recoverCapture({ audioRecorder, mediaPicker }, unfinishedCapture);
+      showNotice(source === null ? 'capture_lost' : 'recovered');
+      return source === null ? [] : [source];
+    });
+  });
+  useEffect(() => recoverUnfinishedCapture(), []);
+
+  function toCameraCapture(type: CameraCapture['type'], source: MediaSource): CameraCapture | null {
+    return source === 'camera' ? { type, startedAtMs: clock.getNowMs() } : null;
   }
 
   function toSources(
@@ -62,21 +86,28 @@ export function useMediaCapture(
     const photoCount = session.getDraft().attachments.filter(({ type }) => type === 'photo').length;
     const maxCount = MAX_PHOTO_COUNT - photoCount;
     if (maxCount <= 0) return showNotice({ violation: 'too_many_photos' });
-    void runCapture(async () =>
+    void runCapture(toCameraCapture('photo', source), async () =>
       toSources('photo', source, await mediaPicker.pickPhotos({ source, maxCount })),
     );
   }
 
   function addVideo(source: MediaSource): void {
     const options = { source, maxDurationSeconds: MAX_VIDEO_SECONDS };
-    void runCapture(async () => toSources('video', source, await mediaPicker.pickVideo(options)));
+    void runCapture(toCameraCapture('video', source), async () =>
+      toSources('video', source, await mediaPicker.pickVideo(options)),
+    );
   }
 
   function addFile(): void {
-    void runCapture(async () => {
+    void runCapture(null, async () => {
       const documents = await documentPicker.pickDocuments({ allowsMultiple: false });
       return documents.map((pickedDocument) => ({ type: 'file', ...pickedDocument }));
     });
+  }
+
+  function startRecording(): void {
+    const recordingId = createId();
+    void runCapture({ type: 'voice', recordingId }, () => recordVoice(recordingId));
   }
 
   return {
@@ -86,7 +117,7 @@ export function useMediaCapture(
     addPhotos,
     addVideo,
     addFile,
-    startRecording: () => void runCapture(recordVoice),
+    startRecording,
     stopRecording,
   };
 }

@@ -15,7 +15,7 @@ interface VoiceRecording {
   /** Null unless a recording is in progress. */
   liveRecording: LiveRecording | null;
   /** Resolves when the recording has ended, to the sources to attach: one or none. */
-  recordVoice(): Promise<AttachmentSource[]>;
+  recordVoice(recordingId: string): Promise<AttachmentSource[]>;
   stopRecording(): void;
 }
 
@@ -35,9 +35,10 @@ export function useVoiceRecording(showNotice: (notice: Notice) => void): VoiceRe
     };
   }, []);
 
-  async function captureRecording(): Promise<AttachmentSource | null> {
+  async function captureRecording(recordingId: string): Promise<AttachmentSource | null> {
     const levels: number[] = [];
     const session = await audioRecorder.startRecording({
+      recordingId,
       maxDurationSeconds: MAX_VOICE_SECONDS,
       onProgress({ durationSeconds, level }) {
         levels.push(level);
@@ -55,13 +56,13 @@ export function useVoiceRecording(showNotice: (notice: Notice) => void): VoiceRe
     return recording && { type: 'voice', levels, ...recording };
   }
 
-  async function recordVoice(): Promise<AttachmentSource[]> {
+  async function recordVoice(recordingId: string): Promise<AttachmentSource[]> {
     if (!(await audioRecorder.requestPermission())) {
       showNotice('microphone_denied');
       return [];
     }
     audioPlayer.unload();
-    const source = await captureRecording().catch(() => null);
+    const source = await captureRecording(recordingId).catch(() => null);
     setLiveRecording(null);
     if (source === null) showNotice('recording_failed');
     return source === null ? [] : [source];

@@ -54,6 +54,11 @@ export const COMPONENT_CREDITS: Credit[] = [
     links: [],
   },
   {
+    title: 'Mediabunny',
+    description: 'Packages voice notes. Used unchanged, under the Mozilla Public License 2.0.',
+    links: [{ label: 'Source code', url: 'https://github.com/Vanilagy/mediabunny' }],
+  },
+  {
     title: 'Maps and photo labels',
     description:
       'Apple Maps and Vision on iPhone. Google Maps and ML Kit on Android. Their makers’ terms apply.',

@@ -1,3 +1,4 @@
+import type { Draft } from '../../../src/core/entries/draft';
 import {
   hideTable,
   lengthenJournalText,
@@ -31,6 +32,34 @@ async function startRecording(app: PreviewPage) {
     clock.getNowMs = () => nowMs;
   });
   await app.waitForText(/^0:[45]\d$/);
+}
+
+/** Opens the draft of a recording that a kill ended. With null, the recorder left no audio. */
+async function openKilledRecording(app: PreviewPage, recordedSeconds: number | null) {
+  await app.open({ isPlusOwned: true });
+  await app.page.evaluate(async (durationSeconds) => {
+    const { db, services } = window.preview;
+    const draft: Draft = {
+      id: 'draft1',
+      editedEntryIds: [],
+      stopId: null,
+      momentMs: services.clock.getNowMs(),
+      timeZone: services.clock.getTimeZone(),
+      text: 'The bells at noon',
+      tags: [],
+      tagInput: '',
+      attachments: [],
+      unfinishedCapture: { type: 'voice', recordingId: 'recording1' },
+    };
+    await db
+      .insertInto('entry_drafts')
+      .values({ id: draft.id, content: JSON.stringify(draft), updated_at: draft.momentMs })
+      .execute();
+    if (durationSeconds !== null) {
+      await services.audioRecorder.abandonRecording('recording1', durationSeconds);
+    }
+  }, recordedSeconds);
+  await app.tap('Continue');
 }
 
 async function openEditor(app: PreviewPage) {
@@ -97,6 +126,20 @@ export const states: ScreenState[] = [
       await startRecording(app);
       await app.page.evaluate(() => window.preview.services.audioRecorder.interrupt());
       await app.getControl('Remove voice note').waitFor();
+    },
+  },
+  {
+    name: 'composer-voice-recovered',
+    async setUp(app) {
+      await openKilledRecording(app, 42);
+      await app.getControl('Remove voice note').waitFor();
+    },
+  },
+  {
+    name: 'composer-capture-lost',
+    async setUp(app) {
+      await openKilledRecording(app, null);
+      await app.waitForText(/^No photo or recording was found/);
     },
   },
   {
