@@ -10,7 +10,7 @@ export interface FakeAudioRecorder extends AudioRecorder {
   /** Ends the recording as a phone call would. */
   interrupt(): void;
   /** Leaves a recording as a killed process would. */
-  abandonRecording(recordingId: string, durationSeconds: number): Promise<void>;
+  abandonRecording(fileName: string, durationSeconds: number): Promise<void>;
 }
 
 const PROGRESS_INTERVAL_MS = 100;
@@ -73,14 +73,14 @@ export function createFakeAudioRecorder({
         const durationSeconds = getDurationSeconds();
         return durationSeconds === 0 ? null : writeRecording(durationSeconds, endReason);
       });
-      return { stop: () => resolve('stopped'), result };
+      return { fileName: `recording-${startedAtMs}.aac`, stop: () => resolve('stopped'), result };
     },
-    findRecording: async (recordingId) => abandonedRecordings.get(recordingId) ?? null,
+    findRecording: async (fileName) => abandonedRecordings.get(fileName) ?? null,
     async createMp4(recordingUri) {
       return writeTemporaryFile(fileStore, 'm4a', await fileStore.readBytes(recordingUri));
     },
-    async abandonRecording(recordingId, durationSeconds) {
-      abandonedRecordings.set(recordingId, await writeRecording(durationSeconds, 'interrupted'));
+    async abandonRecording(fileName, durationSeconds) {
+      abandonedRecordings.set(fileName, await writeRecording(durationSeconds, 'interrupted'));
     },
     setPermissionGranted(isGranted) {
       isPermissionGranted = isGranted;

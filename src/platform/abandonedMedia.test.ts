@@ -13,6 +13,13 @@ jest.mock(
   () => require('../../test/support/phoneFileLibraries').blobUtil,
 );
 
+jest.mock(
+  'expo-file-system',
+  () => require('../../test/support/phoneFileLibraries').expoFileSystem,
+);
+
+const RECORDING_DIRECTORY_NAME = Platform.OS === 'ios' ? 'ExpoAudio' : 'Audio';
+
 let container: string;
 let db: Db;
 
@@ -29,19 +36,28 @@ async function isDeleted(path: string) {
 }
 
 test.each([
-  'ExpoAudio/recording-1.m4a',
-  'Audio/recording-1.m4a',
+  `${RECORDING_DIRECTORY_NAME}/recording-1.aac`,
   'ImageManipulator/1.jpg',
   'rn_image_picker_lib_temp_1.jpg',
 ])('the cached file %s is deleted', async (path) => {
   expect(await isDeleted(`${dirs.CacheDir}/${path}`)).toBe(true);
 });
 
-test('files are kept while a draft has an unfinished capture', async () => {
-  const unfinishedCapture = { type: 'photo', startedAtMs: TEST_NOW_MS } as const;
+test('the file of an unfinished camera capture is kept', async () => {
+  const unfinishedCapture = { type: 'photo', startedAtMs: 1 } as const;
   await storeDraft(db, buildDraft({ unfinishedCapture }), TEST_NOW_MS);
 
   expect(await isDeleted(`${dirs.CacheDir}/rn_image_picker_lib_temp_1.jpg`)).toBe(false);
+});
+
+test.each([
+  ['recording-1.aac', false],
+  ['recording-2.aac', true],
+])('while recording-1.aac is unfinished, %s is deleted: %s', async (name, expected) => {
+  const unfinishedCapture = { type: 'voice', fileName: 'recording-1.aac' } as const;
+  await storeDraft(db, buildDraft({ unfinishedCapture }), TEST_NOW_MS);
+
+  expect(await isDeleted(`${dirs.CacheDir}/${RECORDING_DIRECTORY_NAME}/${name}`)).toBe(expected);
 });
 
 test('an export is kept, because a share target can still be reading it', async () => {

@@ -3,24 +3,22 @@ import ReactNativeBlobUtil from 'react-native-blob-util';
 import type { CameraCapture } from '../core/media/mediaPicker';
 import { toFileUri } from './storagePaths';
 
-/** On Android the picker creates such a file, empty, and the camera app then writes it. */
 const CAMERA_FILE_PATTERNS = {
   photo: /^rn_image_picker_lib_temp_.*\.jpg$/,
   video: /^rn_image_picker_lib_temp_.*\.mp4$/,
 };
 
-/** Resolves to null on iOS, whose camera runs in the app's process and ends with it. */
-export async function findCameraFileUri({
-  type,
-  startedAtMs,
-}: CameraCapture): Promise<string | null> {
+/**
+ * On Android the picker creates an empty file, which the camera app then writes. Files that were
+ * modified later belong to other captures. On iOS the camera ends with the app and leaves no file.
+ */
+export async function findCameraFile({ type, startedAtMs }: CameraCapture): Promise<File | null> {
   const { fs } = ReactNativeBlobUtil;
-  const uris = (await fs.ls(fs.dirs.CacheDir))
+  const getModifiedAtMs = (file: File): number => file.lastModified ?? 0;
+  const files = (await fs.ls(fs.dirs.CacheDir))
     .filter((name) => CAMERA_FILE_PATTERNS[type].test(name))
-    .map((name) => toFileUri(`${fs.dirs.CacheDir}/${name}`));
-  const writtenUri = uris.find((uri) => {
-    const { size, lastModified } = new File(uri);
-    return size > 0 && lastModified !== null && lastModified >= startedAtMs;
-  });
-  return writtenUri ?? null;
+    .map((name) => new File(toFileUri(`${fs.dirs.CacheDir}/${name}`)))
+    .filter((file) => getModifiedAtMs(file) >= startedAtMs)
+    .sort((first, second) => getModifiedAtMs(first) - getModifiedAtMs(second));
+  return files[0] ?? null;
 }

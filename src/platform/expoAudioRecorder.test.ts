@@ -69,7 +69,6 @@ async function recordFor(durationMillis: number) {
   const recorder = mockNativeRecorder();
   const onProgress = jest.fn();
   const session = await createExpoAudioRecorder().startRecording({
-    recordingId: 'recording1',
     maxDurationSeconds: 1800,
     onProgress,
   });
@@ -102,13 +101,24 @@ test('records metered mono AAC with the format of its platform', async () => {
 
   expect(AudioModule.AudioRecorder).toHaveBeenCalledWith(
     expect.objectContaining({
-      fileName: 'recording1',
       extension: '.aac',
       numberOfChannels: 1,
       isMeteringEnabled: true,
       outputFormat: Platform.OS === 'ios' ? 'aac ' : 'aac_adts',
     }),
   );
+});
+
+test('lets the library name each file', async () => {
+  await recordFor(100);
+
+  expect(jest.mocked(AudioModule.AudioRecorder).mock.calls[0]![0]).not.toHaveProperty('fileName');
+});
+
+test('reports the name of the file', async () => {
+  const { session } = await recordFor(100);
+
+  expect(session.fileName).toBe('recording1.aac');
 });
 
 test('reports the duration and the level', async () => {
@@ -201,7 +211,6 @@ test('releases the recorder when it cannot be prepared', async () => {
 
   await expect(
     createExpoAudioRecorder().startRecording({
-      recordingId: 'recording1',
       maxDurationSeconds: 1800,
       onProgress: jest.fn(),
     }),

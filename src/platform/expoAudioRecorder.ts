@@ -15,12 +15,7 @@ import type {
   RecordingSession,
 } from '../core/media/audioRecorder';
 import { toLevel } from '../core/media/waveform';
-import {
-  createMp4,
-  findRecording,
-  RECORDING_EXTENSION,
-  RECORDING_MIME_TYPE,
-} from './recordingFiles';
+import { createMp4, findRecording, RECORDING_MIME_TYPE } from './recordingFiles';
 
 type EndReason = AudioRecording['endReason'];
 
@@ -30,15 +25,15 @@ const KEEP_AWAKE_TAG = 'voice-recording';
 const LIMIT_MARGIN_SECONDS = 1;
 
 /** Mono AAC as ADTS, which a crash leaves readable: about 15 MB for 30 minutes. */
-function createNativeRecorder(recordingId: string): NativeRecorder {
+function createNativeRecorder(): NativeRecorder {
   const { ios, android, web, ...preset } = RecordingPresets.HIGH_QUALITY;
   // Unlike `useAudioRecorder`, the constructor expects the platform's options at the top level.
   const options = {
     ...preset,
-    // iOS selects the container by the extension.
     ...(Platform.OS === 'ios' ? ios : { ...android, outputFormat: 'aac_adts' }),
-    fileName: recordingId,
-    extension: RECORDING_EXTENSION,
+    // iOS selects the container by the extension. With a `fileName`, a media services reset would
+    // overwrite the recording.
+    extension: '.aac',
     numberOfChannels: 1,
     bitRate: 64_000,
     isMeteringEnabled: true,
@@ -65,6 +60,7 @@ function watchRecording(
 ): RecordingSession {
   // A media services reset gives the recorder another file, so the URI is read at the start.
   const { uri } = recorder;
+  if (uri === null) throw new Error('recorder.uri is null after prepareToRecordAsync.');
   const { promise: ended, resolve: endRecording } = Promise.withResolvers<EndReason>();
   let durationSeconds = 0;
 
@@ -98,7 +94,7 @@ function watchRecording(
     }),
   ];
 
-  async function finishRecording(endReason: EndReason): Promise<AudioRecording | null> {
+  const finishRecording = async (endReason: EndReason): Promise<AudioRecording | null> => {
     clearInterval(progressInterval);
     subscriptions.forEach((subscription) => subscription.remove());
     try {
@@ -108,16 +104,20 @@ function watchRecording(
       // The frames that were written are readable without a stop.
     }
     await releaseRecorder(recorder);
-    if (uri === null || durationSeconds === 0) return null;
+    if (durationSeconds === 0) return null;
     return {
       uri,
       mimeType: RECORDING_MIME_TYPE,
       durationSeconds: endReason === 'limit' ? maxDurationSeconds : durationSeconds,
       endReason,
     };
-  }
+  };
 
-  return { stop: () => endRecording('stopped'), result: ended.then(finishRecording) };
+  return {
+    fileName: uri.slice(uri.lastIndexOf('/') + 1),
+    stop: () => endRecording('stopped'),
+    result: ended.then(finishRecording),
+  };
 }
 
 export function createExpoAudioRecorder(): AudioRecorder {
@@ -129,7 +129,7 @@ export function createExpoAudioRecorder(): AudioRecorder {
     },
     async startRecording(options) {
       await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
-      const recorder = createNativeRecorder(options.recordingId);
+      const recorder = createNativeRecorder();
       try {
         await recorder.prepareToRecordAsync();
         await activateKeepAwakeAsync(KEEP_AWAKE_TAG);

@@ -161,8 +161,15 @@ describe('findCameraMedia', () => {
     });
   });
 
+  test('ignores the photo of a later capture', async () => {
+    writeCacheFile({ name: 'rn_image_picker_lib_temp_1.jpg', delayMs: 60_000 });
+    writeCacheFile({ name: 'rn_image_picker_lib_temp_2.jpg', content: '' });
+
+    expect(await picker.findCameraMedia({ type: 'photo', startedAtMs })).toBeNull();
+  });
+
   test.each([
-    ['the empty file of a cancelled shot', { content: '' }],
+    ['the empty file of a cancelled capture', { content: '' }],
     ['a file from before the camera opened', { delayMs: -5000 }],
     ['a file of the other type', { name: 'rn_image_picker_lib_temp_1.mp4' }],
     ['a file of another library', { name: 'poster.jpg' }],

@@ -7,7 +7,7 @@ import {
   type ImagePickerResponse,
 } from 'react-native-image-picker';
 import type { MediaPicker, MediaPickerResult } from '../core/media/mediaPicker';
-import { findCameraFileUri } from './cameraFiles';
+import { findCameraFile } from './cameraFiles';
 import { withLoadedVideo } from './withLoadedVideo';
 
 /** Declared in modules/camera-permission. */
@@ -69,8 +69,9 @@ export function createImagePicker(): MediaPicker {
       );
     },
     async findCameraMedia(capture) {
-      const uri = await findCameraFileUri(capture);
-      if (uri === null) return null;
+      const file = await findCameraFile(capture);
+      if (file === null || file.size === 0) return null;
+      const { uri } = file;
       return capture.type === 'photo'
         ? { uri, mimeType: 'image/jpeg', durationSeconds: null }
         : { uri, mimeType: 'video/mp4', durationSeconds: await readVideoDurationSeconds(uri) };

@@ -1,5 +1,5 @@
 import fs from 'node:fs';
-import { dirname } from 'node:path';
+import { basename, dirname } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { Platform } from 'react-native';
 import { createTemporaryDirectory } from '../../dev/node/temporaryDirectories';
@@ -60,13 +60,21 @@ class Directory {
 class File {
   private readonly path: string;
 
-  constructor(uri: string) {
+  constructor(readonly uri: string) {
     this.path = fileURLToPath(uri);
   }
 
   create({ intermediates = false, overwrite = false }) {
     if (intermediates) fs.mkdirSync(dirname(this.path), { recursive: true });
     fs.writeFileSync(this.path, '', { flag: overwrite ? 'w' : 'wx' });
+  }
+
+  get name() {
+    return basename(this.path);
+  }
+
+  get exists() {
+    return fs.existsSync(this.path);
   }
 
   get size() {
@@ -78,7 +86,6 @@ class File {
   }
 
   text = async () => fs.readFileSync(this.path, 'utf8');
-  bytes = async () => Uint8Array.from(fs.readFileSync(this.path));
   write = async (content: string | Uint8Array) => fs.writeFileSync(this.path, content);
 
   /** Like the iOS handle, it does not create the file. */
@@ -86,9 +93,12 @@ class File {
     const descriptor = fs.openSync(this.path, mode === 'r' ? 'r' : 'r+');
     return {
       size: fs.fstatSync(descriptor).size,
+      offset: 0,
       async readBytes(length: number) {
         const bytes = new Uint8Array(length);
-        return bytes.subarray(0, fs.readSync(descriptor, bytes));
+        const byteCount = fs.readSync(descriptor, bytes, 0, length, this.offset);
+        this.offset += byteCount;
+        return bytes.subarray(0, byteCount);
       },
       writeBytes: async (bytes: Uint8Array) => void fs.writeSync(descriptor, bytes),
       close: () => fs.closeSync(descriptor),

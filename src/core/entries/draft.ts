@@ -11,8 +11,8 @@ export interface Attachment extends StoredMedia {
   waveform: number[] | null;
 }
 
-/** A recording or a camera shot that has started and is not an attachment yet. */
-export type UnfinishedCapture = { type: 'voice'; recordingId: string } | CameraCapture;
+/** A recording or a camera capture that has started and is not an attachment yet. */
+export type UnfinishedCapture = { type: 'voice'; fileName: string } | CameraCapture;
 
 /** What the composer edits. It is stored as JSON, so a change of shape needs a migration. */
 export interface Draft {

@@ -14,7 +14,7 @@ export async function recoverCapture(
     return media && { ...media, type: capture.type };
   }
 
-  const recording = await audioRecorder.findRecording(capture.recordingId);
+  const recording = await audioRecorder.findRecording(capture.fileName);
   if (recording === null) return null;
   // The encoder can write a few frames past the limit.
   const durationSeconds = Math.min(recording.durationSeconds, MAX_VOICE_SECONDS);

@@ -14,14 +14,14 @@ export interface AudioRecording {
 }
 
 export interface RecordingSession {
+  /** For `findRecording`. Unlike the URI, it is the same after an app update. */
+  fileName: string;
   stop(): void;
   /** Resolves however the recording ends, to null when no playable file was written. */
   result: Promise<AudioRecording | null>;
 }
 
 export interface RecordingOptions {
-  /** Names the file, for `findRecording`. */
-  recordingId: string;
   maxDurationSeconds: number;
   /** Called about ten times a second. */
   onProgress: (progress: RecordingProgress) => void;
@@ -32,7 +32,7 @@ export interface AudioRecorder {
   requestPermission(): Promise<boolean>;
   startRecording(options: RecordingOptions): Promise<RecordingSession>;
   /** Resolves to what a killed process had recorded, or to null when no audio remains. */
-  findRecording(recordingId: string): Promise<AudioRecording | null>;
+  findRecording(fileName: string): Promise<AudioRecording | null>;
   /** Writes a temporary MP4 copy of a recording and resolves to its URI. */
   createMp4(recordingUri: string): Promise<string>;
 }

@@ -8,7 +8,7 @@ import type { UnfinishedCapture } from '../../core/entries/draft';
 import { listDrafts, storeDraft } from '../../core/entries/draftStore';
 import { MAX_VOICE_SECONDS } from '../../core/entries/entryLimits';
 
-const VOICE_CAPTURE = { type: 'voice', recordingId: 'recording1' } as const;
+const VOICE_CAPTURE = { type: 'voice', fileName: 'recording1.aac' } as const;
 const PHOTO_CAPTURE = { type: 'photo', startedAtMs: TEST_NOW_MS } as const;
 
 let services: Awaited<ReturnType<typeof createTestServices>>;
@@ -33,11 +33,13 @@ describe('during a capture', () => {
     await pressButton('Voice');
     await screen.findByLabelText('Stop recording');
 
-    const [{ recordingId }] = startRecording.mock.calls[0]!;
-    expect(await listStoredCaptures()).toEqual([{ type: 'voice', recordingId }]);
+    const { fileName } = await startRecording.mock.results[0]!.value;
+    await waitFor(async () =>
+      expect(await listStoredCaptures()).toEqual([{ type: 'voice', fileName }]),
+    );
   });
 
-  test('the stored draft names the camera shot', async () => {
+  test('the stored draft names the camera capture', async () => {
     jest.spyOn(services.mediaPicker, 'pickPhotos').mockReturnValue(new Promise(() => {}));
     await renderApp(services, '/composer');
 
@@ -47,12 +49,13 @@ describe('during a capture', () => {
     await waitFor(async () => expect(await listStoredCaptures()).toEqual([PHOTO_CAPTURE]));
   });
 
-  test('a recorder that fails to start leaves no draft', async () => {
-    jest.spyOn(services.audioRecorder, 'startRecording').mockRejectedValue(new Error('Busy'));
+  test('a camera that fails leaves no draft', async () => {
+    services.mediaPicker.setNextResult(new Error('Activity error'));
     await renderApp(services, '/composer');
 
-    await pressButton('Voice');
-    await screen.findByText('Nothing was recorded');
+    await pressButton('Photo');
+    await pressButton('Take a photo');
+    await screen.findByText('That could not be opened');
 
     await waitFor(async () => expect(await listDrafts(services.db)).toEqual([]));
   });
@@ -66,7 +69,7 @@ describe('after a kill', () => {
   });
 
   test('the recording is saved with its caption', async () => {
-    await services.audioRecorder.abandonRecording('recording1', 42);
+    await services.audioRecorder.abandonRecording('recording1.aac', 42);
     await restartAfterKill(VOICE_CAPTURE, 'Church bells');
 
     await pressButton('Continue');
@@ -79,7 +82,7 @@ describe('after a kill', () => {
   });
 
   test('a recording slightly past the limit is recovered', async () => {
-    await services.audioRecorder.abandonRecording('recording1', MAX_VOICE_SECONDS + 2);
+    await services.audioRecorder.abandonRecording('recording1.aac', MAX_VOICE_SECONDS + 2);
     await restartAfterKill(VOICE_CAPTURE);
 
     await pressButton('Continue');
@@ -87,7 +90,7 @@ describe('after a kill', () => {
     expect(await screen.findByLabelText('Remove voice note')).toBeOnTheScreen();
   });
 
-  test('the camera shot replaces the capture in the stored draft', async () => {
+  test('the photo replaces the capture in the stored draft', async () => {
     await restartAfterKill(PHOTO_CAPTURE);
 
     await pressButton('Continue');
@@ -99,7 +102,7 @@ describe('after a kill', () => {
     );
   });
 
-  test('a shot whose copy fails stays recoverable', async () => {
+  test('a photo whose copy fails stays recoverable', async () => {
     jest.spyOn(services.fileStore, 'copyFromUri').mockRejectedValue(new Error('ENOSPC'));
     await restartAfterKill(PHOTO_CAPTURE);
 
@@ -107,6 +110,16 @@ describe('after a kill', () => {
     await screen.findByText('That could not be added');
 
     expect(await listStoredCaptures()).toEqual([PHOTO_CAPTURE]);
+  });
+
+  test('a recording that cannot be read stays recoverable', async () => {
+    jest.spyOn(services.audioRecorder, 'findRecording').mockRejectedValue(new Error('EIO'));
+    await restartAfterKill(VOICE_CAPTURE);
+
+    await pressButton('Continue');
+    await screen.findByText('That could not be opened');
+
+    expect(await listStoredCaptures()).toEqual([VOICE_CAPTURE]);
   });
 
   test('a capture that left no file is explained', async () => {

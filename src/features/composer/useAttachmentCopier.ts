@@ -10,11 +10,8 @@ export interface AttachmentCopier {
   pendingCount: number;
   /** Sources whose copy failed. Their temporary files are kept until the composer closes. */
   failedSources: AttachmentSource[];
-  /**
-   * Copies `sources` into the journal one by one, and stores the draft after each. Resolves to
-   * false when a copy failed.
-   */
-  attachSources(sources: AttachmentSource[]): Promise<boolean>;
+  /** Copies `sources` into the journal one by one, and stores the draft after each. */
+  attachSources(sources: AttachmentSource[]): Promise<{ hasFailedCopy: boolean }>;
   retryFailedSources(): void;
 }
 
@@ -42,21 +39,21 @@ export function useAttachmentCopier(
     await session.flush();
   }
 
-  async function attachSources(sources: AttachmentSource[]): Promise<boolean> {
-    let isEveryCopyDone = true;
+  async function attachSources(sources: AttachmentSource[]): Promise<{ hasFailedCopy: boolean }> {
+    let hasFailedCopy = false;
     setPendingCount((count) => count + sources.length);
     for (const source of sources) {
       try {
         await attachSource(source);
       } catch {
-        isEveryCopyDone = false;
+        hasFailedCopy = true;
         setFailedSources((previousSources) => [...previousSources, source]);
         showNotice('copy_failed');
       } finally {
         setPendingCount((count) => count - 1);
       }
     }
-    return isEveryCopyDone;
+    return { hasFailedCopy };
   }
 
   return {

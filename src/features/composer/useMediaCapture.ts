@@ -1,11 +1,9 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { createId } from '../../core/database/createId';
 import type { AttachmentSource } from '../../core/entries/createAttachment';
-import type { UnfinishedCapture } from '../../core/entries/draft';
 import type { DraftSession } from '../../core/entries/draftSession';
 import { MAX_PHOTO_COUNT, MAX_VIDEO_SECONDS } from '../../core/entries/entryLimits';
 import { recoverCapture } from '../../core/entries/recoverCapture';
-import type { CameraCapture, MediaPickerResult, MediaSource } from '../../core/media/mediaPicker';
+import type { MediaPickerResult, MediaSource } from '../../core/media/mediaPicker';
 import { useServices } from '../../services/ServicesContext';
 import type { Notice } from './ComposerNotice';
 import { useAttachmentCopier, type AttachmentCopier } from './useAttachmentCopier';
@@ -29,29 +27,29 @@ export function useMediaCapture(
 ): MediaCapture {
   const { mediaPicker, documentPicker, audioRecorder, clock } = useServices();
   const { attachSources, ...copier } = useAttachmentCopier(session, showNotice);
-  const { liveRecording, recordVoice, stopRecording } = useVoiceRecording(showNotice);
+  const { liveRecording, recordVoice, stopRecording } = useVoiceRecording(session, showNotice);
   const [isCapturing, setIsCapturing] = useState(false);
   // A second tap can arrive before the state has rendered.
   const isCapturingRef = useRef(false);
 
-  /** The stored draft names `unfinishedCapture` until its result is attached, to survive a kill. */
+  /** Clears the draft's `unfinishedCapture` at the end, unless its file is still needed. */
   async function runCapture(
-    unfinishedCapture: UnfinishedCapture | null,
     getSources: () => Promise<AttachmentSource[]>,
+    { isRecovery = false } = {},
   ): Promise<void> {
     if (isCapturingRef.current) return;
     isCapturingRef.current = true;
     setIsCapturing(true);
     showNotice(null);
-    session.update(() => ({ unfinishedCapture }));
-    let hasFailedCopy = false;
+    let isFileNeeded: boolean;
     try {
       await session.flush();
-      hasFailedCopy = !(await attachSources(await getSources()));
+      isFileNeeded = (await attachSources(await getSources())).hasFailedCopy;
     } catch {
+      isFileNeeded = isRecovery;
       showNotice('picker_failed');
     }
-    if (!hasFailedCopy) session.update(() => ({ unfinishedCapture: null }));
+    if (!isFileNeeded) session.update(() => ({ unfinishedCapture: null }));
     isCapturingRef.current = false;
     setIsCapturing(false);
     await session.flush();
@@ -60,23 +58,28 @@ export function useMediaCapture(
   const recoverUnfinishedCapture = useEffectEvent(() => {
     const { unfinishedCapture } = session.getDraft();
     if (unfinishedCapture === null) return;
-    void runCapture(unfinishedCapture, async () => {
-      const source = await recoverCapture({ audioRecorder, mediaPicker }, unfinishedCapture);
-      showNotice(source === null ? 'capture_lost' : 'recovered');
-      return source === null ? [] : [source];
-    });
+    void runCapture(
+      async () => {
+        const source = await recoverCapture({ audioRecorder, mediaPicker }, unfinishedCapture);
+        showNotice(source === null ? 'capture_lost' : 'recovered');
+        return source === null ? [] : [source];
+      },
+      { isRecovery: true },
+    );
   });
   useEffect(() => recoverUnfinishedCapture(), []);
 
-  function toCameraCapture(type: CameraCapture['type'], source: MediaSource): CameraCapture | null {
-    return source === 'camera' ? { type, startedAtMs: clock.getNowMs() } : null;
-  }
-
-  function toSources(
+  async function pickSources(
     type: 'photo' | 'video',
     source: MediaSource,
-    result: MediaPickerResult,
-  ): AttachmentSource[] {
+    pickMedia: () => Promise<MediaPickerResult>,
+  ): Promise<AttachmentSource[]> {
+    if (source === 'camera') {
+      // Android can end the process while the camera is open.
+      session.update(() => ({ unfinishedCapture: { type, startedAtMs: clock.getNowMs() } }));
+      await session.flush();
+    }
+    const result = await pickMedia();
     if (result.status === 'permission_denied') showNotice(`${source}_denied`);
     if (result.status === 'camera_unavailable') showNotice('camera_unavailable');
     return result.status === 'picked' ? result.media.map((media) => ({ type, ...media })) : [];
@@ -86,28 +89,21 @@ export function useMediaCapture(
     const photoCount = session.getDraft().attachments.filter(({ type }) => type === 'photo').length;
     const maxCount = MAX_PHOTO_COUNT - photoCount;
     if (maxCount <= 0) return showNotice({ violation: 'too_many_photos' });
-    void runCapture(toCameraCapture('photo', source), async () =>
-      toSources('photo', source, await mediaPicker.pickPhotos({ source, maxCount })),
+    void runCapture(() =>
+      pickSources('photo', source, () => mediaPicker.pickPhotos({ source, maxCount })),
     );
   }
 
   function addVideo(source: MediaSource): void {
     const options = { source, maxDurationSeconds: MAX_VIDEO_SECONDS };
-    void runCapture(toCameraCapture('video', source), async () =>
-      toSources('video', source, await mediaPicker.pickVideo(options)),
-    );
+    void runCapture(() => pickSources('video', source, () => mediaPicker.pickVideo(options)));
   }
 
   function addFile(): void {
-    void runCapture(null, async () => {
+    void runCapture(async () => {
       const documents = await documentPicker.pickDocuments({ allowsMultiple: false });
       return documents.map((pickedDocument) => ({ type: 'file', ...pickedDocument }));
     });
-  }
-
-  function startRecording(): void {
-    const recordingId = createId();
-    void runCapture({ type: 'voice', recordingId }, () => recordVoice(recordingId));
   }
 
   return {
@@ -117,7 +113,7 @@ export function useMediaCapture(
     addPhotos,
     addVideo,
     addFile,
-    startRecording,
+    startRecording: () => void runCapture(recordVoice),
     stopRecording,
   };
 }

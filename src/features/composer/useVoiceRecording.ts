@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import type { AttachmentSource } from '../../core/entries/createAttachment';
+import type { DraftSession } from '../../core/entries/draftSession';
 import { MAX_VOICE_SECONDS } from '../../core/entries/entryLimits';
 import type { RecordingSession } from '../../core/media/audioRecorder';
 import { useServices } from '../../services/ServicesContext';
@@ -15,13 +16,16 @@ interface VoiceRecording {
   /** Null unless a recording is in progress. */
   liveRecording: LiveRecording | null;
   /** Resolves when the recording has ended, to the sources to attach: one or none. */
-  recordVoice(recordingId: string): Promise<AttachmentSource[]>;
+  recordVoice(): Promise<AttachmentSource[]>;
   stopRecording(): void;
 }
 
 const RECENT_LEVEL_COUNT = 80;
 
-export function useVoiceRecording(showNotice: (notice: Notice) => void): VoiceRecording {
+export function useVoiceRecording(
+  draftSession: DraftSession,
+  showNotice: (notice: Notice) => void,
+): VoiceRecording {
   const { audioRecorder, audioPlayer } = useServices();
   const [liveRecording, setLiveRecording] = useState<LiveRecording | null>(null);
   const sessionRef = useRef<RecordingSession | null>(null);
@@ -35,10 +39,9 @@ export function useVoiceRecording(showNotice: (notice: Notice) => void): VoiceRe
     };
   }, []);
 
-  async function captureRecording(recordingId: string): Promise<AttachmentSource | null> {
+  async function captureRecording(): Promise<AttachmentSource | null> {
     const levels: number[] = [];
     const session = await audioRecorder.startRecording({
-      recordingId,
       maxDurationSeconds: MAX_VOICE_SECONDS,
       onProgress({ durationSeconds, level }) {
         levels.push(level);
@@ -49,6 +52,10 @@ export function useVoiceRecording(showNotice: (notice: Notice) => void): VoiceRe
     // The microphone must not stay on when the composer closed while the recorder started.
     if (!isMountedRef.current) session.stop();
     setLiveRecording({ durationSeconds: 0, recentLevels: [] });
+    draftSession.update(() => ({
+      unfinishedCapture: { type: 'voice', fileName: session.fileName },
+    }));
+    await draftSession.flush();
 
     const recording = await session.result;
     if (recording?.endReason === 'interrupted') showNotice('recording_interrupted');
@@ -56,13 +63,13 @@ export function useVoiceRecording(showNotice: (notice: Notice) => void): VoiceRe
     return recording && { type: 'voice', levels, ...recording };
   }
 
-  async function recordVoice(recordingId: string): Promise<AttachmentSource[]> {
+  async function recordVoice(): Promise<AttachmentSource[]> {
     if (!(await audioRecorder.requestPermission())) {
       showNotice('microphone_denied');
       return [];
     }
     audioPlayer.unload();
-    const source = await captureRecording(recordingId).catch(() => null);
+    const source = await captureRecording().catch(() => null);
     setLiveRecording(null);
     if (source === null) showNotice('recording_failed');
     return source === null ? [] : [source];

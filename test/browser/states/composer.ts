@@ -49,14 +49,14 @@ async function openKilledRecording(app: PreviewPage, recordedSeconds: number | n
       tags: [],
       tagInput: '',
       attachments: [],
-      unfinishedCapture: { type: 'voice', recordingId: 'recording1' },
+      unfinishedCapture: { type: 'voice', fileName: 'recording1.aac' },
     };
     await db
       .insertInto('entry_drafts')
       .values({ id: draft.id, content: JSON.stringify(draft), updated_at: draft.momentMs })
       .execute();
     if (durationSeconds !== null) {
-      await services.audioRecorder.abandonRecording('recording1', durationSeconds);
+      await services.audioRecorder.abandonRecording('recording1.aac', durationSeconds);
     }
   }, recordedSeconds);
   await app.tap('Continue');
