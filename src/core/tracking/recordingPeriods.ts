@@ -17,11 +17,20 @@ export function findCurrentPeriod(db: Db): Promise<RecordingPeriod | undefined> 
     .executeTakeFirst();
 }
 
+export async function isCurrentConfiguration(
+  db: Db,
+  coverage: Coverage,
+  stopMinutes: number,
+): Promise<boolean> {
+  const current = await findCurrentPeriod(db);
+  return current?.coverage === coverage && current.stopMinutes === stopMinutes;
+}
+
 /** Stores `period` unless its configuration is the current one. */
 export async function startPeriod(db: Db, period: RecordingPeriod): Promise<void> {
-  const current = await findCurrentPeriod(db);
-  if (current?.coverage === period.coverage && current.stopMinutes === period.stopMinutes) return;
+  if (await isCurrentConfiguration(db, period.coverage, period.stopMinutes)) return;
 
+  const current = await findCurrentPeriod(db);
   const startedAtMs = Math.max(period.startedAtMs, current?.startedAtMs ?? -Infinity);
   const columns = { coverage: period.coverage, stop_minutes: period.stopMinutes };
   await db

@@ -44,6 +44,30 @@ describe('syncRecording', () => {
     },
   );
 
+  test('silence opens no stop while the fresh fix is awaited', async () => {
+    const services = await startRecording();
+    services.clock.setNowMs(toEpochMs(9));
+    let rangesBeforeFix: unknown;
+    jest.spyOn(services.locationTracker, 'getCurrentPoint').mockImplementation(async () => {
+      rangesBeforeFix = await listStopRanges(services);
+      return null;
+    });
+
+    await syncRecording(services);
+
+    expect(rangesBeforeFix).toEqual([]);
+  });
+
+  test('silence opens a stop when no fix arrives', async () => {
+    const services = await startRecording();
+    services.clock.setNowMs(toEpochMs(9));
+    jest.spyOn(services.locationTracker, 'getCurrentPoint').mockResolvedValue(null);
+
+    await syncRecording(services);
+
+    expect(await listStopRanges(services)).toEqual([[0, null]]);
+  });
+
   test('its fresh fix extends a stop that has been silent for a day', async () => {
     const services = await startRecording();
     services.clock.setNowMs(toEpochMs(24 * 60));

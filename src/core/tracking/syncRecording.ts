@@ -9,7 +9,7 @@ import { findLastPointMs } from './lastPoint';
 import type { LocationTracker } from './locationTracker';
 import { hasLocationAccess, type LocationPermission, type Permissions } from './permissions';
 import { runExclusively, type RecordingContext } from './recordingContext';
-import { findCurrentPeriod } from './recordingPeriods';
+import { findCurrentPeriod, isCurrentConfiguration } from './recordingPeriods';
 import { recordCoverage, recordPoints } from './recordPoints';
 import { resetDetection } from './resetDetection';
 
@@ -62,8 +62,11 @@ async function applyMode(services: RecordingServices): Promise<RecordingCoverage
   }
 
   await locationTracker.recordQueuedEvents();
-  if (coverage === 'background') await recordCoverage(context, coverage);
-  else await recordLostCoverage(context, coverage);
+  if (coverage !== 'background') {
+    await recordLostCoverage(context, coverage);
+  } else if (!(await isCurrentConfiguration(context.db, coverage, settings.stop_minutes))) {
+    await recordCoverage(context, coverage);
+  }
 
   try {
     if (permission.access === 'always') await locationTracker.startBackgroundUpdates(mode);
@@ -79,13 +82,15 @@ async function applyMode(services: RecordingServices): Promise<RecordingCoverage
 /**
  * Makes the phone's location sources and the detector follow the settings and the permission,
  * and then records a fresh fix. Call it on each foreground and after either of them changes.
+ * Unless something changed, detection waits for the fix: the silence before it would otherwise open
+ * a stop at a position that the phone only passed.
  */
 export async function syncRecording(services: RecordingServices): Promise<void> {
   const coverage = await enqueueSync(() => applyMode(services));
   if (coverage === 'off') return;
   const point = await services.locationTracker.getCurrentPoint(CURRENT_POINT_TIMEOUT_MS);
-  if (point !== null)
-    await recordPoints({ db: services.database.db, clock: services.clock }, [point]);
+  const context = { db: services.database.db, clock: services.clock };
+  await recordPoints(context, point === null ? [] : [point]);
 }
 
 /** Discards everything that recording holds about the journal that was replaced or deleted. */

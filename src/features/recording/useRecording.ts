@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
+import { AppState } from 'react-native';
 import { SECOND_MS } from '../../core/time/durations';
 import { refreshStops } from '../../core/tracking/recordPoints';
 import { syncRecording } from '../../core/tracking/syncRecording';
@@ -31,10 +32,21 @@ export function useRecording(): void {
   }, [configuration]);
 
   // A still phone sends no events in Low-power mode, so only the clock can open its stop.
+  // Each foreground restarts the interval, or an overdue refresh would precede the fresh fix.
   useEffect(() => {
-    const timer = setInterval(() => {
-      if (!isAppInBackground()) refreshStops({ db: database.db, clock }).catch(() => undefined);
-    }, REFRESH_INTERVAL_MS);
-    return () => clearInterval(timer);
+    let timer: ReturnType<typeof setInterval> | undefined;
+    function restartInterval(): void {
+      clearInterval(timer);
+      if (isAppInBackground()) return;
+      timer = setInterval(() => {
+        refreshStops({ db: database.db, clock }).catch(() => undefined);
+      }, REFRESH_INTERVAL_MS);
+    }
+    restartInterval();
+    const subscription = AppState.addEventListener('change', restartInterval);
+    return () => {
+      subscription.remove();
+      clearInterval(timer);
+    };
   }, [database, clock]);
 }
