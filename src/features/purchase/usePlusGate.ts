@@ -1,5 +1,5 @@
-import { router, useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useRef } from 'react';
+import { router, useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useSettings } from '../../services/SettingsContext';
 
 interface PlusGate {
@@ -13,22 +13,24 @@ const RESUME_DELAY_MS = 150;
 
 export function usePlusGate(): PlusGate {
   const isPlusOwned = useSettings().plus_owned === 1;
-  const isPlusOwnedRef = useRef(isPlusOwned);
+  const isFocused = useIsFocused();
+  const wasFocusedRef = useRef(isFocused);
   const pendingActionRef = useRef<(() => void) | null>(null);
 
-  useEffect(() => {
-    isPlusOwnedRef.current = isPlusOwned;
-  }, [isPlusOwned]);
+  const resumePendingAction = useEffectEvent(() => {
+    const action = pendingActionRef.current;
+    pendingActionRef.current = null;
+    if (isPlusOwned) action?.();
+  });
 
-  useFocusEffect(
-    useCallback(() => {
-      const action = pendingActionRef.current;
-      pendingActionRef.current = null;
-      if (action === null || !isPlusOwnedRef.current) return;
-      const timer = setTimeout(action, RESUME_DELAY_MS);
-      return () => clearTimeout(timer);
-    }, []),
-  );
+  // `useFocusEffect` also runs some time after mounting, which would drop an action set by then.
+  useEffect(() => {
+    const hasRegainedFocus = isFocused && !wasFocusedRef.current;
+    wasFocusedRef.current = isFocused;
+    if (!hasRegainedFocus) return;
+    const timer = setTimeout(() => resumePendingAction(), RESUME_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isFocused]);
 
   return {
     isPlusOwned,
