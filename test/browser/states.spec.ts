@@ -2,6 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect, test, type Page } from '@playwright/test';
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
+import { enlargeText } from './enlargeText';
 import { PreviewPage } from './PreviewPage';
 import type { ScreenState } from './screenState';
 
@@ -15,22 +16,6 @@ const COMPACT_VIEWPORT = { width: 320, height: 640 };
 const states: ScreenState[] = readdirSync(STATES_DIRECTORY).flatMap(
   (fileName) => require(join(STATES_DIRECTORY, fileName)).states,
 );
-
-/** A browser has no system text size, so this applies the scales that `ui/Text` allows at most. */
-function enlargeText(page: Page) {
-  return page.evaluate(() => {
-    const selector = '[dir="auto"]:not([role="tablist"] *), input, textarea';
-    const sizes = [...document.querySelectorAll<HTMLElement>(selector)].map((element) => {
-      const { fontSize, lineHeight } = getComputedStyle(element);
-      return { element, fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight) };
-    });
-    for (const { element, fontSize, lineHeight } of sizes) {
-      const scale = fontSize >= 30 ? 1.3 : fontSize >= 24 ? 1.5 : 2;
-      element.style.fontSize = `${fontSize * scale}px`;
-      element.style.lineHeight = `${lineHeight * scale}px`;
-    }
-  });
-}
 
 async function captureStressLayouts(page: Page, pathPrefix: string) {
   const viewport = page.viewportSize()!;
