@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconGlyph } from './Icon';
-import { Text } from './Text';
+import { MAX_FONT_SCALE, Text } from './Text';
 import { MIN_TOUCH_SIZE, RADII, useColors, type ColorName } from './theme';
 import { Touchable } from './Touchable';
 
@@ -24,6 +24,8 @@ interface ChipProps {
   /** Screen readers announce `isSelected` for a radio or a checkbox. */
   role?: 'button' | 'radio' | 'checkbox';
   isSelected?: boolean;
+  /** For a label that must stay whole in a limited width. */
+  maxFontScale?: number;
   onPress?: () => void;
 }
 
@@ -50,6 +52,7 @@ export function Chip(props: ChipProps): ReactNode {
         variant="label"
         color={palette.foreground}
         numberOfLines={1}
+        maxFontSizeMultiplier={props.maxFontScale ?? MAX_FONT_SCALE}
         style={[styles.label, size === 'regular' && styles.regularLabel]}
       >
         {label}

@@ -20,7 +20,7 @@ const BANNERS = {
   },
   capture_lost: {
     icon: CircleAlert,
-    title: 'The app closed while you were adding this',
+    title: 'The app closed too soon',
     message: 'No photo or recording was found. Anything you wrote is still here.',
   },
   camera_denied: {

@@ -1,3 +1,4 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Images from 'lucide-react-native/icons/images';
 import Route from 'lucide-react-native/icons/route';
 import { useState, type ReactNode } from 'react';
@@ -6,7 +7,7 @@ import { getImportCounts, listImportJobs, type ImportJob } from '../../core/impo
 import { useFormatter } from '../../services/LocaleContext';
 import { useDb } from '../../services/ServicesContext';
 import { useJournalQuery } from '../../services/useJournalQuery';
-import { ErrorState } from '../../ui/ErrorState';
+import { Banner } from '../../ui/Banner';
 import { ListRow } from '../../ui/ListRow';
 import { LoadingState } from '../../ui/LoadingState';
 import { Section } from '../../ui/Section';
@@ -56,7 +57,14 @@ export function PastImports(): ReactNode {
 
   if (jobsQuery.isPending) return <LoadingState />;
   if (jobsQuery.isError) {
-    return <ErrorState title="Past imports could not be opened" onRetry={jobsQuery.refetch} />;
+    return (
+      <Banner
+        icon={CircleAlert}
+        tone="danger"
+        title="Past imports could not be opened"
+        action={{ label: 'Try again', onPress: () => void jobsQuery.refetch() }}
+      />
+    );
   }
   return (
     <>

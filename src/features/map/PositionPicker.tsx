@@ -88,6 +88,7 @@ export function PositionPicker({
       <View style={styles.hint}>
         <Chip
           variant="floating"
+          maxFontScale={1.3}
           label={coordinate ? formatCoordinate(coordinate) : 'Zoom in to place the pin'}
         />
       </View>

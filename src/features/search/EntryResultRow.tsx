@@ -22,7 +22,7 @@ const PREVIEW_SIZE = 52;
 const TYPE_NAMES: Record<EntryType, string> = {
   text: 'Note',
   photo: 'Photo',
-  voice: 'Spoken note',
+  voice: 'Voice note',
   video: 'Video',
   file: 'File',
 };
