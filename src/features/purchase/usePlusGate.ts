@@ -17,18 +17,19 @@ export function usePlusGate(): PlusGate {
   const wasFocusedRef = useRef(isFocused);
   const pendingActionRef = useRef<(() => void) | null>(null);
 
-  const resumePendingAction = useEffectEvent(() => {
+  const takeAllowedAction = useEffectEvent(() => {
     const action = pendingActionRef.current;
     pendingActionRef.current = null;
-    if (isPlusOwned) action?.();
+    return isPlusOwned ? action : null;
   });
 
   // `useFocusEffect` also runs some time after mounting, which would drop an action set by then.
   useEffect(() => {
     const hasRegainedFocus = isFocused && !wasFocusedRef.current;
     wasFocusedRef.current = isFocused;
-    if (!hasRegainedFocus) return;
-    const timer = setTimeout(() => resumePendingAction(), RESUME_DELAY_MS);
+    const action = hasRegainedFocus ? takeAllowedAction() : null;
+    if (action === null) return;
+    const timer = setTimeout(action, RESUME_DELAY_MS);
     return () => clearTimeout(timer);
   }, [isFocused]);
 
