@@ -17,20 +17,18 @@ export function findCurrentPeriod(db: Db): Promise<RecordingPeriod | undefined> 
     .executeTakeFirst();
 }
 
-export async function isCurrentConfiguration(
-  db: Db,
-  coverage: Coverage,
-  stopMinutes: number,
-): Promise<boolean> {
-  const current = await findCurrentPeriod(db);
-  return current?.coverage === coverage && current.stopMinutes === stopMinutes;
+export function hasConfiguration(
+  period: RecordingPeriod | undefined,
+  { coverage, stopMinutes }: Omit<RecordingPeriod, 'startedAtMs'>,
+): boolean {
+  return period?.coverage === coverage && period.stopMinutes === stopMinutes;
 }
 
 /** Stores `period` unless its configuration is the current one. */
 export async function startPeriod(db: Db, period: RecordingPeriod): Promise<void> {
-  if (await isCurrentConfiguration(db, period.coverage, period.stopMinutes)) return;
-
   const current = await findCurrentPeriod(db);
+  if (hasConfiguration(current, period)) return;
+
   const startedAtMs = Math.max(period.startedAtMs, current?.startedAtMs ?? -Infinity);
   const columns = { coverage: period.coverage, stop_minutes: period.stopMinutes };
   await db

@@ -9,8 +9,8 @@ import { findLastPointMs } from './lastPoint';
 import type { LocationTracker } from './locationTracker';
 import { hasLocationAccess, type LocationPermission, type Permissions } from './permissions';
 import { runExclusively, type RecordingContext } from './recordingContext';
-import { findCurrentPeriod, isCurrentConfiguration } from './recordingPeriods';
-import { recordCoverage, recordPoints } from './recordPoints';
+import { findCurrentPeriod, hasConfiguration } from './recordingPeriods';
+import { recordCoverage, recordPoints, refreshStops } from './recordPoints';
 import { resetDetection } from './resetDetection';
 
 export interface RecordingServices {
@@ -62,9 +62,10 @@ async function applyMode(services: RecordingServices): Promise<RecordingCoverage
   }
 
   await locationTracker.recordQueuedEvents();
+  const configuration = { coverage, stopMinutes: settings.stop_minutes };
   if (coverage !== 'background') {
     await recordLostCoverage(context, coverage);
-  } else if (!(await isCurrentConfiguration(context.db, coverage, settings.stop_minutes))) {
+  } else if (!hasConfiguration(await findCurrentPeriod(context.db), configuration)) {
     await recordCoverage(context, coverage);
   }
 
@@ -90,7 +91,7 @@ export async function syncRecording(services: RecordingServices): Promise<void> 
   if (coverage === 'off') return;
   const point = await services.locationTracker.getCurrentPoint(CURRENT_POINT_TIMEOUT_MS);
   const context = { db: services.database.db, clock: services.clock };
-  await recordPoints(context, point === null ? [] : [point]);
+  await (point === null ? refreshStops(context) : recordPoints(context, [point]));
 }
 
 /** Discards everything that recording holds about the journal that was replaced or deleted. */
