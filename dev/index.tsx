@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { createHttpPlaceNamer } from '../src/core/places/httpPlaceNamer';
 import type { PlaceNamer } from '../src/core/places/placeNamer';
 import { Root } from '../src/root';
-import './browser/coveredScreens.css';
 import { createPreviewServices } from './browser/createPreviewServices';
+import { keepCoveredLayout } from './browser/keepCoveredLayout';
 import { createPreviewControls } from './browser/previewControls';
 import { loadPreviewState } from './browser/previewState';
 import { PreviewFrame } from './panel/PreviewFrame';
@@ -25,6 +25,7 @@ function createPreviewPlaceNamer(fakePlaceNamer: PlaceNamer): PlaceNamer {
 }
 
 async function startApp(): Promise<void> {
+  keepCoveredLayout();
   const fakeServices = await createPreviewServices();
   const services = {
     ...fakeServices,
