@@ -1,4 +1,5 @@
 import { expect, test } from '@playwright/test';
+import { insertNotes } from '../support/previewJournal';
 import { PreviewPage } from './PreviewPage';
 
 const NOTE_COUNT = 120;
@@ -6,21 +7,11 @@ const NOTE_COUNT = 120;
 test('search results continue past the first page', async ({ page }) => {
   const app = new PreviewPage(page);
   await app.open({ path: '/search' });
-  await page.evaluate(async (noteCount) => {
-    const { db } = window.preview;
-    const entry = await db
-      .selectFrom('entries')
-      .selectAll()
-      .where('type', '=', 'text')
-      .executeTakeFirstOrThrow();
-    const notes = Array.from({ length: noteCount }, (_, index) => ({
-      ...entry,
-      id: `note${index}`,
-      at: entry.at - index,
-      text: `Zeppelin ${index + 1}.`,
-    }));
-    await db.insertInto('entries').values(notes).execute();
-  }, NOTE_COUNT);
+  const notes = Array.from({ length: NOTE_COUNT }, (_, index) => ({
+    text: `Zeppelin ${index + 1}.`,
+    offsetMs: -index,
+  }));
+  await insertNotes(app, notes);
   await page.getByLabel('Search your journal').fill('zeppelin');
   await app.tap(/^Show all .* entries$/);
   await page.getByTestId('search-group-list').hover();

@@ -1,4 +1,5 @@
 import { expect, test, type Page } from '@playwright/test';
+import { insertNotes } from '../support/previewJournal';
 import { PreviewPage } from './PreviewPage';
 
 const NOTE_COUNT = 500;
@@ -7,22 +8,11 @@ const NOTE_COUNT = 500;
 async function openLongStop(page: Page, noteIndex: number) {
   const app = new PreviewPage(page);
   await app.open();
-  const stopId = await page.evaluate(async (noteCount) => {
-    const { db } = window.preview;
-    const entry = await db
-      .selectFrom('entries')
-      .selectAll()
-      .where('type', '=', 'text')
-      .executeTakeFirstOrThrow();
-    const notes = Array.from({ length: noteCount }, (_, index) => ({
-      ...entry,
-      id: `note${index}`,
-      at: entry.at + index + 1,
-      text: `Note ${index}. ${'Some more words. '.repeat(index % 9)}`,
-    }));
-    await db.insertInto('entries').values(notes).execute();
-    return entry.stop_id;
-  }, NOTE_COUNT);
+  const notes = Array.from({ length: NOTE_COUNT }, (_, index) => ({
+    text: `Note ${index}. ${'Some more words. '.repeat(index % 9)}`,
+    offsetMs: index + 1,
+  }));
+  const stopId = await insertNotes(app, notes);
   await app.navigate(`/stop/${stopId}?entryId=note${noteIndex}`);
 }
 

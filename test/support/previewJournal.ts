@@ -13,6 +13,26 @@ export function hideTable(app: PreviewPage, tableName: string) {
   );
 }
 
+/** Adds `notes` to the stop of an existing note, `offsetMs` after it, and returns that stop's id. */
+export function insertNotes(app: PreviewPage, notes: { text: string; offsetMs: number }[]) {
+  return app.page.evaluate(async (addedNotes) => {
+    const { db } = window.preview;
+    const entry = await db
+      .selectFrom('entries')
+      .selectAll()
+      .where('type', '=', 'text')
+      .executeTakeFirstOrThrow();
+    const rows = addedNotes.map(({ text, offsetMs }, index) => ({
+      ...entry,
+      id: `note${index}`,
+      at: entry.at + offsetMs,
+      text,
+    }));
+    await db.insertInto('entries').values(rows).execute();
+    return entry.stop_id;
+  }, notes);
+}
+
 /** Gives every place a very long name and locality, and every note a very long text. */
 export function lengthenJournalText(app: PreviewPage) {
   return app.page.evaluate(
